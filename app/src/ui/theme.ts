@@ -1,0 +1,12 @@
+import { useColorScheme } from 'react-native';
+import { DARK, LIGHT, type Palette } from './palette.ts';
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+/** Lists and sheets stay this narrow on a wide window. */
+export const READABLE_WIDTH = 560;
+export const RADIUS = { control: 14, card: 16, sheet: 24, round: 999 };
+
+export function useTheme(): Palette {
+  return useColorScheme() === 'dark' ? DARK : LIGHT;
+}

@@ -1,0 +1,39 @@
+import type { Tags } from '../osm.ts';
+import type { Spot, Table } from '../table.ts';
+import { firstText, listOf, wordOf } from './words.ts';
+
+/** The most specific comes first. */
+const RULE_KEYS = ['changing_table:access', 'toilets:access', 'access'];
+const CENTRAL_KEYS = ['toilets:centralkey', 'centralkey'];
+export const ACCESS_KEYS = [...RULE_KEYS, ...CENTRAL_KEYS];
+
+const CUSTOMERS = ['customers', 'customer', 'guests', 'visitors'];
+
+/** Who gets in, or null where the public does not. */
+export function readAccess(
+  tags: Tags,
+  spots: Spot[],
+): Pick<Table, 'lock' | 'customersOnly'> | null {
+  const mostSpecific = (keys: string[]) => firstText(...keys.map((key) => tags[key])) ?? '';
+  const rules = listOf(mostSpecific(RULE_KEYS)).map(wordOf);
+  const says = (...words: string[]) => words.some((word) => rules.includes(word));
+  const centralKey = !['', 'no', 'none'].includes(wordOf(mostSpecific(CENTRAL_KEYS)));
+
+  const shut = says('private', 'no');
+  if (shut && !centralKey) return null;
+
+  // On open toilets the key may lock only the accessible cubicle. It is in a parent's way when
+  // the other tables, if any, are all in the toilets of one sex.
+  const elsewhere = spots.filter((spot) => spot !== 'wheelchair_toilet');
+  const needsCubicle =
+    spots.includes('wheelchair_toilet') &&
+    elsewhere.length <= 1 &&
+    elsewhere.every((spot) => spot === 'female_toilet' || spot === 'male_toilet');
+
+  const customersOnly = says(...CUSTOMERS);
+  if (says('permit')) return { lock: 'permit', customersOnly };
+  if (says('centralkey') || (centralKey && (shut || needsCubicle || says('key')))) {
+    return { lock: 'centralKey', customersOnly };
+  }
+  return { lock: says('key') ? 'key' : null, customersOnly };
+}
