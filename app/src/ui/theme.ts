@@ -10,3 +10,8 @@ export const RADIUS = { control: 14, card: 16, sheet: 24, round: 999 };
 export function useTheme(): Palette {
   return useColorScheme() === 'dark' ? DARK : LIGHT;
 }
+
+/** The look of whatever lies over the map. */
+export function floating(theme: Palette) {
+  return { backgroundColor: theme.surface, boxShadow: `0 1px 6px ${theme.shadow}` };
+}

@@ -1,0 +1,70 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { Text } from './Text.tsx';
+import { floating, RADIUS, READABLE_WIDTH, useTheme } from './theme.ts';
+import { Touchable } from './Touchable.tsx';
+
+interface Extras {
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(message: string, extras: Extras = {}): void {
+  const id = toast.custom(
+    <Toast message={message} {...extras} dismiss={() => toast.dismiss(id)} />,
+    {
+      duration: extras.action || extras.detail ? 8000 : 5000,
+    },
+  );
+  // iOS has no live regions.
+  AccessibilityInfo.announceForAccessibility([message, extras.detail].filter(Boolean).join(' '));
+}
+
+function Toast({
+  message,
+  detail,
+  action,
+  dismiss,
+}: Extras & { message: string; dismiss: () => void }) {
+  const theme = useTheme();
+  return (
+    <View style={styles.column}>
+      <View role="alert" style={[styles.toast, floating(theme), { backgroundColor: theme.text }]}>
+        <View style={styles.words}>
+          <Text colour="surface">{message}</Text>
+          {detail ? (
+            <Text variant="detail" colour="surface">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="strong" colour="actionTint">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH, paddingHorizontal: 12 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.control,
+  },
+  words: { flex: 1, paddingVertical: 14 },
+  action: { justifyContent: 'center' },
+});
