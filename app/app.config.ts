@@ -5,6 +5,7 @@ const config: ExpoConfig = {
   slug: 'changing-table-map',
   scheme: 'changingtable',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   web: { output: 'single' },
 };
 
