@@ -1,10 +1,22 @@
 import { i18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
+import { LANGUAGES, type Language } from './languages.ts';
 
 export { i18n };
 
-i18n.setMessagesCompiler(compileMessage);
+// Each message is compiled when first shown, so that opening the app pays for none of the rest.
+const compiled = new Map<string, ReturnType<typeof compileMessage>>();
+i18n.setMessagesCompiler((message) => {
+  const tokens = compiled.get(message) ?? compileMessage(message);
+  compiled.set(message, tokens);
+  return tokens;
+});
 
-export function activateLanguage(locale: string): void {
-  i18n.loadAndActivate({ locale, messages: {} });
+/** `formats` is the language tag, such as `en-GB`, whose dates and numbers are used. */
+export function activateLanguage(language: Language, formats: string = language): void {
+  i18n.loadAndActivate({
+    locale: language,
+    locales: [formats],
+    messages: LANGUAGES[language].messages,
+  });
 }

@@ -1,0 +1,46 @@
+import type { Box, Point } from '@changing-table/core/geo';
+import type { TableRef } from '@changing-table/core/osm';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Destination } from '../../features/route/nav-apps.ts';
+
+export type MapTarget = Point & { bbox?: Box };
+
+export type TabRoutes = {
+  Map: { target: MapTarget } | undefined;
+  Nearest: undefined;
+  Search: undefined;
+  Mine: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+      Table: { ref: TableRef };
+      SameSpot: { refs: TableRef[] };
+      RoutePicker: { to: Destination };
+      Settings: undefined;
+      Privacy: undefined;
+      Credits: undefined;
+    }
+  }
+}
+
+export type Routes = Pick<ReactNavigation.RootParamList, keyof ReactNavigation.RootParamList>;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}
+
+/** The stack that holds the tabs, the sheets and the pages. */
+export function useStack() {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}
+
+/** Closes whatever is open and moves the Map there. */
+export function useShowOnMap(): (target: MapTarget) => void {
+  const stack = useStack();
+  return ({ lat, lon, bbox }) =>
+    stack.popTo('Tabs', { screen: 'Map', params: { target: { lat, lon, bbox } } });
+}
