@@ -1,0 +1,11 @@
+// Each platform's driver has its own error type, but all pass on SQLite's message.
+
+export function isDiskFull(error: unknown): boolean {
+  return /disk is full|quota/i.test(String(error));
+}
+
+export function isDamage(error: unknown): boolean {
+  return /corrupt|malformed|not a database|file format|no such table|vtable constructor|undersize rtree/i.test(
+    String(error),
+  );
+}
