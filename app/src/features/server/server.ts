@@ -11,6 +11,7 @@ export interface RequestOptions {
   /** Of the body once it is decompressed, which is also what progress counts. */
   maxBytes: number;
   signal?: AbortSignal;
+  onHeaders?: (headers: Headers) => void;
   onProgress?: (receivedBytes: number) => void;
 }
 
@@ -38,7 +39,7 @@ export function createServer({
   }
 
   async function getBytes(path: string, options: RequestOptions): Promise<Uint8Array> {
-    const { maxBytes, signal, onProgress } = options;
+    const { maxBytes, signal, onHeaders, onProgress } = options;
     if (performance.now() < pausedUntil) throw new ServerError('busy');
 
     const request = new AbortController();
@@ -55,6 +56,7 @@ export function createServer({
     try {
       const response = await network.fetch(config.serverUrl + path, { signal: request.signal });
       check(response);
+      onHeaders?.(response.headers);
       heard(0);
       return await readBody(response, maxBytes, heard);
     } catch (cause) {
@@ -68,19 +70,25 @@ export function createServer({
     }
   }
 
+  async function getText(path: string, options: RequestOptions): Promise<string> {
+    const text = new TextDecoder().decode(await getBytes(path, options));
+    if (/^\s*</.test(text)) throw new ServerError('intercepted');
+    return text;
+  }
+
   /** What `read` throws becomes the cause of an `unreadable` failure. */
   async function getJson<Reply>(
     path: string,
     read: (json: unknown) => Reply,
     options: RequestOptions,
   ): Promise<Reply> {
-    const text = new TextDecoder().decode(await getBytes(path, options));
+    const text = await getText(path, options);
     try {
       return read(JSON.parse(text));
     } catch (cause) {
-      throw new ServerError(/^\s*</.test(text) ? 'intercepted' : 'unreadable', { cause });
+      throw new ServerError('unreadable', { cause });
     }
   }
 
-  return { getBytes, getJson };
+  return { getBytes, getText, getJson };
 }

@@ -12,3 +12,9 @@ export type Overlay = ReadonlyMap<
   TableRef,
   (stored: Table | null, asOf: string | null) => ShownTable | null
 >;
+
+export interface AnswersState {
+  overlay: Overlay;
+  /** The real ref of each point that was added under a provisional one. */
+  moved: ReadonlyMap<TableRef, TableRef>;
+}

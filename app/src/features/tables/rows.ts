@@ -1,0 +1,33 @@
+import { passes, type Amenities, type Filters } from '@changing-table/core/filters';
+import type { OsmKey } from '@changing-table/core/osm';
+import { keyOf, spellingsOf } from '@changing-table/core/search/text';
+import type { Table } from '@changing-table/core/table';
+
+// These numbers are stored: changing them takes a migration.
+const TYPE_CODES = { node: 0, way: 1, relation: 2 };
+const WHEELCHAIR = [null, 'yes', 'limited', 'no'] as const;
+
+export function idOf({ osmType, osmId }: OsmKey): number {
+  return osmId * 4 + TYPE_CODES[osmType];
+}
+
+export function amenitiesCode({ wheelchair, playCorner, highChair }: Amenities): number {
+  return WHEELCHAIR.indexOf(wheelchair) * 4 + Number(playCorner) * 2 + Number(highChair);
+}
+
+const EVERY_COMBINATION = WHEELCHAIR.flatMap((wheelchair) =>
+  [false, true].flatMap((playCorner) =>
+    [false, true].map((highChair) => ({ wheelchair, playCorner, highChair })),
+  ),
+);
+
+/** A bit for each code that passes, so that SQL needs no copy of the filter rules. */
+export function amenitiesMask(filters: Filters): number {
+  const passing = EVERY_COMBINATION.filter((amenities) => passes(amenities, filters));
+  return passing.reduce((mask, amenities) => mask | (1 << amenitiesCode(amenities)), 0);
+}
+
+export function searchKeyOf({ name, street }: Table): string | null {
+  const spellings = [name, street].flatMap((text) => (text ? spellingsOf(text) : []));
+  return spellings.map(keyOf).join(' ') || null;
+}

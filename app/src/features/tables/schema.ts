@@ -1,0 +1,43 @@
+import type { Migrations } from '../storage/migrate.ts';
+
+export const tablesMigrations: Migrations = [
+  [
+    // `area` is set on rows that stand in until the world has arrived.
+    `CREATE TABLE tables (
+      id INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, amenities INTEGER NOT NULL,
+      area TEXT, search_key TEXT, record TEXT NOT NULL)`,
+    'CREATE INDEX tables_by_search_key ON tables (search_key) WHERE search_key IS NOT NULL',
+    `CREATE VIRTUAL TABLE table_index
+      USING rtree_i32(id, x, max_x, y, max_y, +lat, +lon, +room, +amenities)`,
+
+    // Running totals on three coarse grids, so that a view of a continent need not visit each table.
+    `CREATE TABLE table_totals (
+      shift INTEGER, x INTEGER, y INTEGER, amenities INTEGER,
+      count INTEGER NOT NULL, sum_x INTEGER NOT NULL, sum_y INTEGER NOT NULL, sum_id INTEGER NOT NULL,
+      PRIMARY KEY (shift, x, y, amenities)) WITHOUT ROWID`,
+    'CREATE VIEW table_grids (shift) AS VALUES (16), (18), (20)',
+
+    `CREATE TRIGGER table_added AFTER INSERT ON tables BEGIN
+      INSERT INTO table_index VALUES (new.id, new.x, new.x, new.y, new.y,
+        new.record ->> 'lat', new.record ->> 'lon', new.record ->> 'room', new.amenities);
+      INSERT INTO table_totals
+        SELECT shift, new.x >> shift << shift, new.y >> shift << shift, new.amenities,
+          1, new.x, new.y, new.id
+        FROM table_grids WHERE true
+        ON CONFLICT DO UPDATE
+        SET count = count + 1, sum_x = sum_x + new.x, sum_y = sum_y + new.y, sum_id = sum_id + new.id;
+    END`,
+    `CREATE TRIGGER table_removed AFTER DELETE ON tables BEGIN
+      DELETE FROM table_index WHERE id = old.id;
+      UPDATE table_totals
+        SET count = count - 1, sum_x = sum_x - old.x, sum_y = sum_y - old.y, sum_id = sum_id - old.id
+        WHERE (shift, x, y, amenities) IN (
+          SELECT shift, old.x >> shift << shift, old.y >> shift << shift, old.amenities
+          FROM table_grids);
+    END`,
+
+    'CREATE TABLE table_areas (area TEXT PRIMARY KEY, fetched_at INTEGER NOT NULL)',
+    // One row, once the whole world is stored.
+    'CREATE TABLE table_world (epoch TEXT NOT NULL, as_of TEXT NOT NULL)',
+  ],
+];

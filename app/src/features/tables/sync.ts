@@ -1,0 +1,73 @@
+import type { Unpacked } from '@changing-table/core/wire/unpack';
+import type { Database, Services } from '../../services.ts';
+import type { Server } from '../server/server.ts';
+import { outageOf } from './outage.ts';
+import { fetchArea, fetchChanges, fetchWorld } from './requests.ts';
+import type { TablesStore } from './state.ts';
+import { storedAreas, storedCursor } from './stored.ts';
+import { storeArea, storeChanges, storeWorld } from './write.ts';
+
+export const TOPIC = 'tables';
+
+interface Dependencies extends Pick<Services, 'exclusively' | 'otherTabs'> {
+  database: Database;
+  server: Server;
+  store: TablesStore;
+}
+
+export type Sync = ReturnType<typeof createSync>;
+
+/** The only writer of tables. */
+export function createSync({ database, server, store, exclusively, otherTabs }: Dependencies) {
+  /** Brings the store up to what is in the database. */
+  async function reload(): Promise<void> {
+    const asOf = (await storedCursor(database))?.asOf ?? null;
+    const areas = asOf ? new Map<string, number>() : await storedAreas(database);
+    store.setState(({ revision }) => ({ asOf, areas, revision: revision + 1 }));
+  }
+
+  function announce(): Promise<void> {
+    otherTabs.tell(TOPIC);
+    return reload();
+  }
+
+  async function catchUp(signal?: AbortSignal): Promise<void> {
+    let cursor = await storedCursor(database);
+    let changes = cursor && (await fetchChanges(server, cursor.asOf, signal));
+    const follow = ({ kind, epoch }: Unpacked) => kind === 'changes' && epoch === cursor?.epoch;
+
+    if (!changes || !follow(changes)) {
+      const world = await fetchWorld(server, changes?.epoch, signal);
+      await storeWorld(database, world);
+      await announce();
+      // A cache may have held the world for minutes.
+      cursor = world;
+      changes = await fetchChanges(server, world.asOf, signal);
+    }
+    if (follow(changes)) await storeChanges(database, changes);
+    await announce();
+    store.setState({ outage: null, clockErrorMs: changes.clockErrorMs });
+  }
+
+  async function reporting(work: Promise<void>, signal?: AbortSignal): Promise<void> {
+    try {
+      await work;
+    } catch (error) {
+      // Without the server there is no telling whether the user has since set the clock right.
+      if (!signal?.aborted) store.setState({ outage: outageOf(error), clockErrorMs: 0 });
+      throw error;
+    }
+  }
+
+  async function loadArea(area: string, signal: AbortSignal): Promise<void> {
+    await storeArea(database, area, await fetchArea(server, area, signal));
+    await announce();
+  }
+
+  return {
+    reload,
+    /** One at a time, so that a second tab finds the world that the first has fetched. */
+    world: (signal?: AbortSignal) => exclusively(TOPIC, () => reporting(catchUp(signal), signal)),
+    area: (area: string, signal: AbortSignal) => reporting(loadArea(area, signal), signal),
+  };
+}
