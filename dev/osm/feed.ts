@@ -24,13 +24,17 @@ export function createFeed(history: History, faults: Faults) {
 
   return {
     head,
-    /** Puts the edits that are due into one new diff, if there are any, and gives the head. */
+    /** Puts the edits that are due into one new diff, and gives the head. */
     publish(): number {
       const until = history.now() - faults.lagMs.feed;
       const waiting = history.edits.slice(published);
       const versions = waiting.filter(({ timestamp }) => Date.parse(timestamp) <= until);
       const newest = versions.at(-1);
-      if (newest) diffs.push({ timestamp: newest.timestamp, versions });
+      const quietMs = until - Date.parse(diffs.at(-1)?.timestamp ?? timestampOf(began));
+      // Somebody is always editing something, and a silent feed would look like a stalled one.
+      if (newest || quietMs >= 60_000) {
+        diffs.push({ timestamp: newest?.timestamp ?? timestampOf(until), versions });
+      }
       published += versions.length;
       return head();
     },

@@ -1,3 +1,4 @@
+import { refOfElement } from '@changing-table/core/element-refs';
 import type { Point } from '@changing-table/core/geo';
 import type { OsmElement, OsmType, TableRef, Tags } from '@changing-table/core/osm';
 
@@ -20,10 +21,6 @@ type Member = Extract<OsmElement, { type: 'relation' }>['members'][number];
 export type History = ReturnType<typeof createHistory>;
 
 const FIRST_AUTHOR: Author = { changeset: 1, user: 'mapper', uid: 1 };
-
-export function refOfElement({ type, id }: { type: OsmType; id: number }): TableRef {
-  return `${type}/${id}`;
-}
 
 /** OpenStreetMap keeps time in whole seconds. */
 export function timestampOf(time: number): string {

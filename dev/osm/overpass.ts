@@ -1,5 +1,5 @@
 import type { Point } from '@changing-table/core/geo';
-import { centreOf } from '@changing-table/server/mirror/centre';
+import { centreOf } from '@changing-table/core/centre';
 import type { FastifyInstance } from 'fastify';
 import type { Faults } from './faults.ts';
 import type { History, Version } from './history.ts';

@@ -1,4 +1,4 @@
-import type { TableRef } from '@changing-table/core/osm';
+import { partRefsOf } from '@changing-table/core/element-refs';
 import type { History, Version } from './history.ts';
 
 export type View = ReturnType<History['view']>;
@@ -10,13 +10,6 @@ export function inOsmOrder(versions: Iterable<Version>): Version[] {
   return [...versions].sort(
     (a, b) => TYPE_ORDER[a.type] - TYPE_ORDER[b.type] || a.id - b.id || a.version - b.version,
   );
-}
-
-export function partRefsOf(version: Version): TableRef[] {
-  if (version.type === 'node') return [];
-  return version.type === 'way'
-    ? version.nodes.map((id) => `node/${id}` as const)
-    : version.members.map(({ type, ref }) => `${type}/${ref}` as const);
 }
 
 /** A way's nodes, or a relation's members and the nodes of its ways. Member relations stay shut. */

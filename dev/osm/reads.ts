@@ -1,9 +1,10 @@
+import { partRefsOf, refOfElement } from '@changing-table/core/element-refs';
 import { boxHolds } from '@changing-table/core/geo';
 import { osmTypeSchema, type OsmType, type TableRef } from '@changing-table/core/osm';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Faults } from './faults.ts';
-import { refOfElement, type History, type Version } from './history.ts';
-import { inOsmOrder, partRefsOf, partsOf, toJson, type View } from './parts.ts';
+import type { History, Version } from './history.ts';
+import { inOsmOrder, partsOf, toJson, type View } from './parts.ts';
 
 const LONGEST_URL = 8190;
 const LARGEST_BOX = 0.25;

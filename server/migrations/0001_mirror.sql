@@ -7,7 +7,7 @@ CREATE TABLE mirror (
   revision integer NOT NULL DEFAULT 0,
   written_at timestamptz NOT NULL DEFAULT now(),
   -- The rest is null until the first load.
-  sequence integer, -- the last diff applied
+  sequence integer, -- the last diff applied since the last snapshot
   osm_time timestamptz, -- how far OpenStreetMap has been read, by its own clock
   snapshot_base timestamptz, -- the same for the last accepted snapshot
   refreshed_at timestamptz
@@ -24,12 +24,11 @@ CREATE TABLE osm_objects (
   parts text NOT NULL, -- the nodes of a way, or the members of a relation
   lat double precision CHECK (lat BETWEEN -90 AND 90),
   lon double precision CHECK (lon BETWEEN -180 AND 180),
-  placed_at timestamptz, -- when the position held, by OpenStreetMap's clock
-  needs_placing boolean NOT NULL,
+  placed_at timestamptz, -- when the position held; null while a new one is awaited
   -- The last write that changed what is served of this row.
   revision integer NOT NULL,
   stored_at timestamptz, -- null for the first load, which is no change to anyone
-  CHECK (num_nulls(lat, lon, placed_at) IN (0, 3))
+  CHECK ((lat IS NULL) = (lon IS NULL))
 );
 CREATE INDEX ON osm_objects (revision);
-CREATE INDEX ON osm_objects (ref) WHERE needs_placing;
+CREATE INDEX ON osm_objects (ref) WHERE tags IS NOT NULL AND placed_at IS NULL;

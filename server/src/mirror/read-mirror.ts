@@ -56,7 +56,7 @@ async function* batches(client: PoolClient, after: number, { revision }: MirrorS
 }
 
 const STATUS = `
-  SELECT epoch, revision, least(written_at, osm_time) AS "asOf", refreshed_at AS "refreshedAt"
+  SELECT epoch, revision, osm_time AS "asOf", refreshed_at AS "refreshedAt"
   FROM mirror WHERE refreshed_at IS NOT NULL`;
 
 const ROWS = `

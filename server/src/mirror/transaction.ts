@@ -6,14 +6,11 @@ export async function inTransaction<T>(
   work: (client: PoolClient) => Promise<T>,
 ): Promise<T> {
   const client = await pool.connect();
-  // A connection cut between two queries fails the next one. Unheard, it would end the process.
-  const awaitNextQuery = () => {};
-  client.on('error', awaitNextQuery);
   try {
     await client.query(`BEGIN ISOLATION LEVEL ${isolation}`);
     const result = await work(client);
     await client.query('COMMIT');
-    client.off('error', awaitNextQuery).release();
+    client.release();
     return result;
   } catch (error) {
     // Closing the connection rolls back, whatever state it is in.

@@ -1,5 +1,7 @@
 import { StatusError } from './download.ts';
 
+export type BackOff = ReturnType<typeof createBackOff>;
+
 /** Doubles the pause with each failure in a row, and heeds a service that asks for a longer one. */
 export function createBackOff({ firstMs, longestMs }: { firstMs: number; longestMs: number }) {
   let failures = 0;

@@ -1,4 +1,4 @@
-import { wrapLon, type Point } from '@changing-table/core/geo';
+import { wrapLon, type Point } from './geo.ts';
 
 /** The middle of the points' bounding box, which is what Overpass calls a centre. */
 export function centreOf(points: Point[]): Point | null {
@@ -18,6 +18,6 @@ function middleOf(values: number[]): number {
   return (lowest + highest) / 2;
 }
 
-function toOsmPrecision(degrees: number): number {
+export function toOsmPrecision(degrees: number): number {
   return Math.round(degrees * 1e7) / 1e7;
 }

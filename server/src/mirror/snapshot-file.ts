@@ -1,0 +1,35 @@
+import type { OsmElement } from '@changing-table/core/osm';
+import { hasTable } from '@changing-table/core/tags/read-table';
+import { createReadStream } from 'node:fs';
+import { readOsmXml } from './osm-xml.ts';
+import { placeAmong } from './place.ts';
+import { sight } from './sighting.ts';
+import { snapshotOf, type Snapshot } from './snapshot.ts';
+
+/** The world's tables and their outlines are about 100,000 objects. */
+const MOST_OBJECTS = 3_000_000;
+
+/** Reads the tables of the world from OSM XML. Its newest edit is a safe date for the file. */
+export async function readSnapshotFile(path: string): Promise<Snapshot> {
+  // A PBF file that is cut between two blocks looks whole, and XML never does.
+  if (/\.(pbf|bz2|o5m)$/i.test(path)) {
+    throw new Error(
+      'It must be OSM XML. Convert it: osmium tags-filter FILE nwr/changing_table -o tables.osm',
+    );
+  }
+  const elements: OsmElement[] = [];
+  for await (const batch of readOsmXml(createReadStream(path), 'osm')) {
+    for (const element of batch) elements.push(element);
+    if (elements.length > MOST_OBJECTS) {
+      throw new Error(`It holds over ${MOST_OBJECTS} objects. Filter it with osmium tags-filter`);
+    }
+  }
+
+  const place = placeAmong(elements);
+  const base = elements.reduce((time, one) => Math.max(time, Date.parse(one.timestamp) || 0), 0);
+  const tables = elements.filter(({ tags }) => hasTable(tags));
+  return snapshotOf(
+    base,
+    tables.map((element) => sight(element, place)),
+  );
+}

@@ -1,0 +1,80 @@
+import type { TableRef } from '@changing-table/core/osm';
+import type { Pool, PoolClient } from 'pg';
+import { isServedDifferently, merge } from './merge.ts';
+import { upsertRows } from './rows.ts';
+import type { Sighting } from './sighting.ts';
+import { inTransaction } from './transaction.ts';
+
+export interface Progress {
+  revision: number;
+  /** Null until a diff has followed the last snapshot. */
+  sequence: number | null;
+  /** Both are null before the first load. */
+  snapshotBase: Date | null;
+  refreshedAt: Date | null;
+}
+
+export async function readProgress(database: Pool | PoolClient): Promise<Progress> {
+  const { rows } = await database.query<Progress>(
+    `SELECT revision, sequence, snapshot_base AS "snapshotBase", refreshed_at AS "refreshedAt"
+     FROM mirror`,
+  );
+  if (!rows[0]) throw new Error('The table "mirror" has lost its row');
+  return rows[0];
+}
+
+/**
+ * All of a write happens or none of it, and one write at a time. Its time is taken under the lock
+ * and never goes back, so no row can be stored earlier than an as-of time that a reader has seen.
+ */
+export function writeMirror<T>(
+  pool: Pool,
+  write: (client: PoolClient, before: Progress) => Promise<T>,
+): Promise<T> {
+  return inTransaction(pool, 'READ COMMITTED', async (client) => {
+    // A frozen process, or one whose machine has vanished, must not keep the lock.
+    await client.query(`SET LOCAL idle_in_transaction_session_timeout = '60s';
+      SELECT FROM mirror FOR UPDATE`);
+    const before = await readProgress(client);
+    await client.query(`UPDATE mirror
+      SET revision = revision + 1, written_at = greatest(written_at, clock_timestamp())`);
+    return write(client, before);
+  });
+}
+
+/** Merges sightings into the rows selected for them. Gives the number of tables that changed. */
+export async function applySightings(
+  client: PoolClient,
+  stored: Map<TableRef, Sighting>,
+  sightings: Sighting[],
+): Promise<number> {
+  const merged = new Map(stored);
+  for (const seen of sightings.toSorted((a, b) => a.version - b.version)) {
+    const row = merge(merged.get(seen.ref), seen);
+    if (row) merged.set(row.ref, row);
+  }
+  const rows = [...merged.values()]
+    .filter((row) => row !== stored.get(row.ref))
+    .map((row) => ({ ...row, isNews: isServedDifferently(stored.get(row.ref), row) }));
+  await upsertRows(client, rows);
+  return rows.filter(({ isNews }) => isNews).length;
+}
+
+/** OpenStreetMap's time can go backwards, and can be ahead of ours. */
+const ADVANCE_TIME = 'osm_time = greatest(osm_time, least($1, written_at))';
+
+export async function recordDiff(client: PoolClient, sequence: number, time: number) {
+  await client.query(`UPDATE mirror SET ${ADVANCE_TIME}, sequence = $2`, [
+    new Date(time),
+    sequence,
+  ]);
+}
+
+/** Clearing the sequence makes the follower replay whatever the snapshot may have missed. */
+export async function recordSnapshot(client: PoolClient, base: number) {
+  await client.query(
+    `UPDATE mirror
+     SET ${ADVANCE_TIME}, snapshot_base = $1, sequence = NULL, refreshed_at = written_at`,
+    [new Date(base)],
+  );
+}
