@@ -1,0 +1,20 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/vendor/manifest.webmanifest" />
+    <link rel="icon" href="/vendor/icon-192.png" />
+    <link rel="apple-touch-icon" href="/vendor/icon-192.png" />
+  </head>
+  <body>
+    <noscript>Changing Table Map needs JavaScript. Turn it on, then reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

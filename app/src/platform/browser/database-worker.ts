@@ -1,0 +1,92 @@
+import initSqlite, { type Database as Connection, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { Database, SqlValue } from '../../services.ts';
+
+const FILE = '/main.sqlite';
+/** The database, its journal and one to spare. */
+const POOL_SIZE = 3;
+/** Only one tab can have the file open. It keeps it this long, so a burst of reads opens it once. */
+const TURN_MS = 200;
+const TRIES = 25;
+
+// The other storage drivers would each start a worker, or warn that they cannot.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { disable: { vfs: { opfs: true, 'opfs-wl': true, kvvfs: true } } },
+});
+const sqlite = initSqlite();
+
+let turn: Promise<SAHPoolUtil> | undefined;
+let connection: Connection | undefined;
+
+const oneTurn = () => new Promise((resolve) => setTimeout(resolve, TURN_MS));
+
+async function openPool(triesLeft = TRIES): Promise<SAHPoolUtil> {
+  const options = {
+    name: self.name,
+    initialCapacity: POOL_SIZE,
+    preserveOnInitFailure: true,
+    forceReinitIfPreviouslyFailed: true,
+    verbosity: 0,
+  };
+  try {
+    const pool = await (await sqlite).installOpfsSAHPoolVfs(options);
+    return await pool.unpauseVfs();
+  } catch (error) {
+    // A tab that closes during its turn gives up the lock a moment before the files.
+    const stillHeld =
+      error instanceof DOMException &&
+      ['NoModificationAllowedError', 'InvalidStateError'].includes(error.name);
+    if (!stillHeld || triesLeft === 0) throw error;
+    await oneTurn();
+    return openPool(triesLeft - 1);
+  }
+}
+
+function disconnect() {
+  connection?.close();
+  connection = undefined;
+}
+
+function takeTurn(): Promise<SAHPoolUtil> {
+  return (turn ??= new Promise((resolve, reject) => {
+    navigator.locks
+      .request(`sqlite:${self.name}`, async () => {
+        let pool: SAHPoolUtil | undefined;
+        try {
+          pool = await openPool();
+          // A first start that was cut short leaves a pool too small for a journal.
+          await pool.reserveMinimumCapacity(POOL_SIZE);
+          resolve(pool);
+          await oneTurn();
+        } finally {
+          turn = undefined;
+          disconnect();
+          pool?.pauseVfs();
+        }
+      })
+      .catch(reject);
+  }));
+}
+
+/** The work is synchronous, so a turn never ends in the middle of it. */
+async function connected<Result>(work: (file: Connection) => Result): Promise<Result> {
+  const pool = await takeTurn();
+  return work((connection ??= new pool.OpfsSAHPoolDb(FILE)));
+}
+
+function run(file: Connection, sql: string, params: readonly SqlValue[] = []) {
+  return file.selectObjects(sql, params.length > 0 ? [...params] : undefined);
+}
+
+expose({
+  query: (sql, params) => connected((file) => run(file, sql, params) as never[]),
+  transaction: (statements) =>
+    connected((file) =>
+      file.transaction(() => statements.forEach(([sql, params]) => run(file, sql, params))),
+    ),
+  async erase() {
+    const pool = await takeTurn();
+    disconnect();
+    for (const name of pool.getFileNames()) pool.unlink(name);
+  },
+} satisfies Database);

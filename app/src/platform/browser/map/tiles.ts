@@ -1,0 +1,78 @@
+import { addProtocol, AJAXError, type Map as MapLibre } from 'maplibre-gl';
+import { z } from 'zod';
+import type { Stop } from '../../../services.ts';
+import { network } from '../network.ts';
+
+/** Tiles above this zoom may be stood in for by a coarser one; below it they have no streets. */
+const COARSEST_STREET_ZOOM = 12;
+const SILENCE_MS = 4000;
+
+const tileJsonSchema = z.object({ tiles: z.tuple([z.string()], z.string()) });
+
+/**
+ * Answers the style's `tiles://z/x/y`. MapLibre by itself asks for a TileJSON only once, so a map
+ * opened offline would stay blank, and it cannot tell "not covered" from "nothing there".
+ */
+export function serveTiles(tilesUrl: string): void {
+  let pattern: Promise<string> | undefined;
+
+  addProtocol('tiles', async ({ url }, { signal }) => {
+    const [zoom = '', x = '', y = ''] = url.split('/').slice(-3);
+    pattern ??= patternOf(tilesUrl).catch((error: unknown) => {
+      pattern = undefined;
+      throw error;
+    });
+    const path = (await pattern).replace('{z}', zoom).replace('{x}', x).replace('{y}', y);
+    const reply = await network.fetch(new URL(path, tilesUrl).href, { signal });
+    if (reply.status === 200) return { data: await reply.arrayBuffer() };
+
+    // On a 404, MapLibre draws a sparse source from the next coarser tile.
+    const missing = reply.status === 204 || reply.status === 404;
+    throw missing && Number(zoom) > COARSEST_STREET_ZOOM
+      ? new AJAXError(404, 'Not Found', url, new Blob())
+      : new Error(`No tile: status ${reply.status}`);
+  });
+}
+
+async function patternOf(tilesUrl: string): Promise<string> {
+  if (tilesUrl.includes('{z}')) return tilesUrl;
+  const reply = await network.fetch(tilesUrl, { signal: AbortSignal.timeout(15_000) });
+  return tileJsonSchema.parse(await reply.json()).tiles[0];
+}
+
+export function watchTiles(map: MapLibre, onChange: (available: boolean) => void): Stop {
+  let reported: boolean | undefined;
+  let round: 'waiting' | 'arriving' | 'failed' | undefined;
+  let silence: number | undefined;
+
+  function report(available: boolean) {
+    if (available !== reported) onChange((reported = available));
+  }
+
+  map.on('sourcedataloading', ({ sourceId }) => {
+    if (sourceId !== 'tiles' || round) return;
+    round = 'waiting';
+    silence = window.setTimeout(() => round === 'waiting' && report(false), SILENCE_MS);
+  });
+  map.on('sourcedata', ({ sourceId, tile }) => {
+    if (sourceId === 'tiles' && tile && round === 'waiting') round = 'arriving';
+  });
+  map.on('error', (event) => {
+    if (!('sourceId' in event && event.sourceId === 'tiles')) return console.error(event.error);
+    round = 'failed';
+    report(false);
+    // The round ends on a drawn frame, and a failed tile asks for none.
+    map.triggerRepaint();
+  });
+  map.on('idle', () => {
+    if (round === 'arriving') report(true);
+    round = undefined;
+    clearTimeout(silence);
+  });
+
+  const stopRetrying = network.onReconnect(() => reported === false && map.refreshTiles('tiles'));
+  return () => {
+    stopRetrying();
+    clearTimeout(silence);
+  };
+}
