@@ -9,9 +9,9 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
-    <link rel="manifest" href="/vendor/manifest.webmanifest" />
-    <link rel="icon" href="/vendor/icon-192.png" />
-    <link rel="apple-touch-icon" href="/vendor/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
   </head>
   <body>
     <noscript>Changing Table Map needs JavaScript. Turn it on, then reload.</noscript>

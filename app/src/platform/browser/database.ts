@@ -3,7 +3,7 @@ import type { Database } from '../../services.ts';
 
 /** Each file has a worker of its own, so that storing the world never holds up an answer. */
 export function openDatabase(name: string): Database {
-  const worker = new Worker('/vendor/database-worker.js', { type: 'module', name });
+  const worker = new Worker('/workers/database-worker.js', { type: 'module', name });
   const remote = wrap<Database>(worker);
 
   // A worker that fails to load answers nothing, so its callers would wait for ever.

@@ -5,8 +5,10 @@ export const links: Links = {
   canOpen: async (url) => /^https?:/.test(url),
 
   async open(url) {
-    const anchor = document.createElement('a');
+    // A link, unlike `window.open`, is handed to an installed app that claims its address.
+    const anchor = document.body.appendChild(document.createElement('a'));
     Object.assign(anchor, { href: url, target: '_blank', rel: 'noreferrer' }).click();
+    anchor.remove();
   },
 
   async share(link) {

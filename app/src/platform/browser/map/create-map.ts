@@ -7,7 +7,7 @@ import { pointOf } from './point-of.ts';
 import { watchPresses, type PressListeners } from './presses.ts';
 import { serveTiles, watchTiles } from './tiles.ts';
 
-setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+setWorkerUrl('/workers/maplibre-gl-worker.mjs');
 
 interface Options extends PressListeners {
   tilesUrl: string;
@@ -61,6 +61,7 @@ function northUpMap(container: HTMLElement, { camera, style }: Options): MapLibr
     touchPitch: false,
     attributionControl: false,
     validateStyle: false,
+    ...(matchMedia('(prefers-reduced-motion: reduce)').matches && { fadeDuration: 0 }),
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
