@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { loadProjectEnv } from '@expo/env';
 import { generateSW } from 'workbox-build';
 import { APP_FOLDER, exportApp } from './expo-cli.mts';
+import { API_PATHS } from './web/api-paths.mts';
 import { compressAll } from './web/compress.mts';
 import { addPolicy, securityPolicy } from './web/security-policy.mts';
 import { writeStaticFiles } from './web/static-files.mts';
@@ -41,7 +42,7 @@ async function writeServiceWorker() {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 20_000_000,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|tables|world|search|tiles|cities|openapi)\b/],
+    navigateFallbackDenylist: [API_PATHS],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

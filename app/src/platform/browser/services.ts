@@ -13,6 +13,12 @@ import { secrets } from './secrets.ts';
 import { createSignIn } from './sign-in.ts';
 
 export function browserServices(): Services {
+  // Without one there is no storage, no location and no encryption.
+  if (!isSecureContext) {
+    document.body.textContent = 'This app needs a secure connection. Open its https:// address.';
+    throw new Error(document.body.textContent);
+  }
+
   const config = readConfig(location.origin);
   const tabs = new BroadcastChannel('stored');
   const isInFront = () => document.visibilityState === 'visible';

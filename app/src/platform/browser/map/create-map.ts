@@ -26,7 +26,8 @@ export function createMap(container: HTMLElement, options: Options): Stop | unde
   try {
     map = northUpMap(container, options);
   } catch {
-    return void options.onFailure();
+    options.onFailure();
+    return undefined;
   }
 
   function reportViewport() {
