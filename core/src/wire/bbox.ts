@@ -4,7 +4,6 @@ import type { Box } from '../geo.ts';
 /** Four numbers at full precision take about a hundred. */
 export const MAX_BBOX_LENGTH = 200;
 
-const GRID_DEGREES = 2;
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const SHAPE = 'must be four numbers: south,west,north,east';
 
@@ -36,9 +35,8 @@ export function formatBbox(box: Box): string {
 
 /** The box widened to multiples of 2°: an exact one gives away the position at its centre. */
 export function widenBox([south, west, north, east]: Box): Box {
-  // Adding zero turns -0 into 0.
-  const down = (degrees: number) => Math.floor(degrees / GRID_DEGREES) * GRID_DEGREES + 0;
-  const up = (degrees: number) => Math.ceil(degrees / GRID_DEGREES) * GRID_DEGREES + 0;
+  const down = (degrees: number) => Math.floor(degrees) - Math.abs(Math.floor(degrees) % 2);
+  const up = (degrees: number) => Math.ceil(degrees) + Math.abs(Math.ceil(degrees) % 2);
   const endsMeet = west > east && down(west) <= up(east);
   return endsMeet
     ? [down(south), -180, up(north), 180]

@@ -9,6 +9,7 @@ import {
   STEPS_PER_DEGREE,
   type Header,
 } from './format.ts';
+import { packIntegers } from './integers.ts';
 
 export interface Contents extends Pick<Header, 'kind' | 'epoch' | 'asOf'> {
   /** Neighbours in this list should be neighbours on the map: that packs smallest. */
@@ -26,11 +27,11 @@ export function* pack({ kind, epoch, asOf, tables, removed = [] }: Contents): Ge
   for (let start = 0; start < tables.length; start += SLICE_SIZE) {
     const slice = tables.slice(start, start + SLICE_SIZE);
     yield line({
-      id: slice.map((table) => table.osmId),
-      lat: differences(slice.map((table) => Math.round(table.lat * STEPS_PER_DEGREE))),
-      lon: differences(slice.map((table) => Math.round(table.lon * STEPS_PER_DEGREE))),
-      version: slice.map((table) => table.version),
-      day: slice.map((table) => Math.floor(Date.parse(table.editedAt) / DAY_MS)),
+      id: packIntegers(slice.map((table) => table.osmId)),
+      lat: packIntegers(stepsBetween(slice.map((table) => table.lat))),
+      lon: packIntegers(stepsBetween(slice.map((table) => table.lon))),
+      version: packIntegers(slice.map((table) => table.version)),
+      day: packIntegers(slice.map((table) => Math.floor(Date.parse(table.editedAt) / DAY_MS))),
       name: slice.map((table) => table.name),
       street: slice.map((table) => table.street),
       place: places(slice),
@@ -44,8 +45,9 @@ function line(value: object): string {
   return `${JSON.stringify(value)}\n`;
 }
 
-function differences(values: number[]): number[] {
-  return values.map((value, index) => value - (values[index - 1] ?? 0));
+function stepsBetween(degrees: number[]): number[] {
+  const steps = degrees.map((value) => Math.round(value * STEPS_PER_DEGREE));
+  return steps.map((value, index) => value - (steps[index - 1] ?? 0));
 }
 
 function fields(names: (keyof Table)[]) {
@@ -60,12 +62,12 @@ function sharedColumn(valueOf: (table: Table) => unknown) {
     const picks = slice.map((table) => {
       const value = valueOf(table);
       const key = JSON.stringify(value);
-      if (!numbers.has(key)) {
-        numbers.set(key, numbers.size);
-        added.push(value);
-      }
-      return numbers.get(key);
+      const known = numbers.get(key);
+      if (known !== undefined) return known;
+      added.push(value);
+      numbers.set(key, numbers.size);
+      return numbers.size - 1;
     });
-    return { added, picks };
+    return { added, picks: packIntegers(picks) };
   };
 }

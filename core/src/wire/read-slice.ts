@@ -1,64 +1,91 @@
 import { z } from 'zod';
 import { boxHolds, WORLD } from '../geo.ts';
 import { tableSchema, type Table } from '../table.ts';
-import { accessSchema, DAY_MS, placeSchema, STEPS_PER_DEGREE } from './format.ts';
+import { accessSchema, DAY_MS, placeSchema, SLICE_SIZE, STEPS_PER_DEGREE } from './format.ts';
+import { integersSchema, unpackIntegers, type Integers } from './integers.ts';
 
 /** One plain test for each item: `z.array` costs many times more where there is no JIT. */
-function column<Item>(isItem: (item: unknown) => boolean) {
-  return z.custom<Item[]>((items) => Array.isArray(items) && items.every(isItem));
-}
-const integers = column<number>(Number.isSafeInteger);
-const texts = column<string | null>((item) => item === null || typeof item === 'string');
+const textsSchema = z.custom<(string | null)[]>(
+  (items) =>
+    Array.isArray(items) && items.every((item) => item === null || typeof item === 'string'),
+);
 
-function shared<Value>(value: z.ZodType<Value>) {
-  return z.object({ added: z.array(value), picks: integers });
+function sharedSchema<Value>(value: z.ZodType<Value>) {
+  return z.object({ added: z.array(value).max(SLICE_SIZE), picks: integersSchema });
 }
 
 const sliceSchema = z.object({
-  id: integers,
-  lat: integers,
-  lon: integers,
-  version: integers,
-  day: integers,
-  name: texts,
-  street: texts,
-  place: shared(placeSchema),
-  access: shared(accessSchema),
-  hours: shared(tableSchema.shape.hours),
+  id: integersSchema,
+  lat: integersSchema,
+  lon: integersSchema,
+  version: integersSchema,
+  day: integersSchema,
+  name: textsSchema,
+  street: textsSchema,
+  place: sharedSchema(placeSchema),
+  access: sharedSchema(accessSchema),
+  hours: sharedSchema(tableSchema.shape.hours),
 });
 
 /** Reads the slices of one pack, in order: each may use values that earlier ones added. */
 export function createSliceReader(): (line: string, count: number) => Table[] {
-  const places: z.infer<typeof placeSchema>[] = [];
-  const accesses: z.infer<typeof accessSchema>[] = [];
-  const hours: Table['hours'][] = [];
+  const readPlaces = sharedColumn<z.infer<typeof placeSchema>>();
+  const readAccesses = sharedColumn<z.infer<typeof accessSchema>>();
+  const readHours = sharedColumn<Table['hours']>();
+  const startOf = dayFormatter();
 
   return (line, count) => {
     const slice = sliceSchema.parse(JSON.parse(line));
-    if (slice.id.length !== count) throw new Error('A slice has the wrong number of tables.');
-    places.push(...slice.place.added);
-    accesses.push(...slice.access.added);
-    hours.push(...slice.hours.added);
+    if (slice.name.length !== count) throw new Error('A slice has the wrong number of tables.');
+    const lats = degreesAfter(unpackIntegers(slice.lat, count));
+    const lons = degreesAfter(unpackIntegers(slice.lon, count));
+    const versions = unpackIntegers(slice.version, count);
+    const days = unpackIntegers(slice.day, count);
+    const places = readPlaces(slice.place, count);
+    const accesses = readAccesses(slice.access, count);
+    const hours = readHours(slice.hours, count);
 
-    let [lat, lon] = [0, 0];
-    return slice.id.map((osmId, row) => {
-      lat += at(slice.lat, row);
-      lon += at(slice.lon, row);
+    return unpackIntegers(slice.id, count).map((osmId, row) => {
       const table = {
         osmId,
-        lat: lat / STEPS_PER_DEGREE,
-        lon: lon / STEPS_PER_DEGREE,
-        version: at(slice.version, row),
-        editedAt: new Date(at(slice.day, row) * DAY_MS).toISOString().replace('.000', ''),
+        lat: at(lats, row),
+        lon: at(lons, row),
+        version: at(versions, row),
+        editedAt: startOf(at(days, row)),
         name: at(slice.name, row),
         street: at(slice.street, row),
-        hours: at(hours, at(slice.hours.picks, row)),
-        ...at(places, at(slice.place.picks, row)),
-        ...at(accesses, at(slice.access.picks, row)),
+        hours: at(hours, row),
+        ...at(places, row),
+        ...at(accesses, row),
       };
       if (!boxHolds(WORLD, table)) throw new Error('A table lies outside the world.');
       return table;
     });
+  };
+}
+
+/** Days repeat, and formatting one costs more than the rest of a table. */
+function dayFormatter() {
+  const formatted = new Map<number, string>();
+  return (day: number) => {
+    const start =
+      formatted.get(day) ??
+      tableSchema.shape.editedAt.parse(new Date(day * DAY_MS).toISOString().replace('.000', ''));
+    formatted.set(day, start);
+    return start;
+  };
+}
+
+function degreesAfter(steps: number[]): number[] {
+  let sum = 0;
+  return steps.map((step) => (sum += step) / STEPS_PER_DEGREE);
+}
+
+function sharedColumn<Value>() {
+  const values: Value[] = [];
+  return ({ added, picks }: { added: Value[]; picks: Integers }, count: number) => {
+    values.push(...added);
+    return unpackIntegers(picks, count).map((pick) => at(values, pick));
   };
 }
 
