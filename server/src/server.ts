@@ -1,7 +1,12 @@
 import { openDatabase } from './database/open-database.ts';
-import { createApi } from './http/create-api.ts';
+import { closeApi, createApi } from './http/create-api.ts';
+import { webApp } from './http/web-app.ts';
 import { createLog } from './log.ts';
+import { startMirror } from './mirror/start-mirror.ts';
 import type { Settings } from './settings.ts';
+import { healthRoute } from './tables/health.ts';
+import { startLiveCatalogue } from './tables/live-catalogue.ts';
+import { tableRoutes } from './tables/routes.ts';
 
 export interface Server {
   url: string;
@@ -13,14 +18,26 @@ export async function startServer(
   settings: Settings,
   log = createLog(settings.logLevel),
 ): Promise<Server> {
+  const api = await createApi(settings, log);
   const pool = await openDatabase(settings.databaseUrl, log);
-  const api = await createApi();
-  const url = await api.listen({ host: settings.host, port: settings.port });
-  return {
-    url,
-    async stop() {
-      await api.close();
-      await pool.end();
-    },
-  };
+  const live = startLiveCatalogue(pool, Math.min(1, settings.pollSeconds) * 1000, log);
+  const jobs: Pick<Server, 'stop'>[] = [live];
+
+  async function stop() {
+    await Promise.all([closeApi(api), ...jobs.map((job) => job.stop())]);
+    if (!pool.ending) await pool.end();
+  }
+
+  try {
+    await api.register(tableRoutes, { live });
+    await api.register(healthRoute, { live });
+    await api.register(webApp, { folder: settings.webApp });
+    const url = await api.listen({ host: settings.host, port: settings.port });
+    log.info({ url }, 'Listening');
+    jobs.push(startMirror({ pool, settings, log }));
+    return { url, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

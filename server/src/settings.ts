@@ -43,6 +43,7 @@ const settingsSchema = z
       .regex(/^[ -~]+$/, { error: 'must be an email or web address in plain ASCII' })
       .optional(),
     PHOTON_URL: address.optional(),
+    PLACES_FILE: z.string().optional(),
     BASEMAP: z.string().optional(),
     WEB_APP: z
       .string()
@@ -64,6 +65,7 @@ const settingsSchema = z
     pollSeconds: env.POLL_SECONDS,
     contact: env.CONTACT,
     photonUrl: env.PHOTON_URL,
+    placesFile: env.PLACES_FILE,
     basemap: env.BASEMAP,
     webApp: env.WEB_APP,
     rateLimit: env.RATE_LIMIT,

@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Pool } from 'pg';
+import type { Log } from '../log.ts';
+import { readMirror, type MirrorStatus } from '../mirror/read-mirror.ts';
+import { reasonOf } from '../reason.ts';
+import { openCatalogue, type Catalogue } from './catalogue.ts';
+
+export interface LiveCatalogue {
+  /** Null before the first load. After it, the last tables read, whatever becomes of PostgreSQL. */
+  current: () => Catalogue | null;
+  reachesDatabase: () => boolean;
+  stop: () => Promise<void>;
+}
+
+/** Keeps this process's tables equal to the database's, whichever process writes them. */
+export function startLiveCatalogue(pool: Pool, pauseMs: number, log: Log): LiveCatalogue {
+  const stopping = new AbortController();
+  let catalogue: Catalogue | null = null;
+  let taken: Pick<MirrorStatus, 'epoch' | 'revision'> | null = null;
+  let failing = false;
+
+  async function catchUp(): Promise<void> {
+    await readMirror(pool, taken, async (reading) => {
+      if (catalogue && !reading.whole) {
+        await catalogue.take(reading);
+      } else {
+        catalogue = await openCatalogue(reading);
+        log.info({ tables: catalogue.count() }, 'Serving tables');
+      }
+      taken = { epoch: reading.epoch, revision: reading.revision };
+    });
+    await catalogue?.renewWorld();
+  }
+
+  async function keepUp({ signal }: AbortController): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await catchUp();
+        if (failing) log.info('Reading the database again');
+        failing = false;
+      } catch (error) {
+        if (!failing) log.warn({ reason: reasonOf(error) }, 'Cannot read the database');
+        failing = true;
+      }
+      await sleep(pauseMs, null, { signal }).catch(() => {});
+    }
+  }
+
+  const running = keepUp(stopping);
+  return {
+    current: () => catalogue,
+    reachesDatabase: () => !failing,
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
+}
