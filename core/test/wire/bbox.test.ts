@@ -14,7 +14,9 @@ const anyBox = fc
 
 test('any box is read back as it was written', () => {
   fc.assert(
-    fc.property(anyBox, (box) => void expect(bboxSchema.parse(formatBbox(box))).toEqual(box)),
+    fc.property(anyBox, (box) => {
+      expect(bboxSchema.parse(formatBbox(box))).toEqual(box);
+    }),
   );
 });
 
