@@ -1,6 +1,6 @@
-import { osmTypeSchema, type OsmElement, type OsmType } from '@changing-table/core/osm';
+import type { OsmElement, OsmType } from '@changing-table/core/osm';
 import { SaxesParser } from 'saxes';
-import { inflate } from './inflate.ts';
+import { readText } from './read-text.ts';
 
 /** A real minute inflates to about 1 MB, and the largest that has been reported to about 30. */
 export const MOST_XML_BYTES = 2e9;
@@ -19,26 +19,25 @@ export async function* readOsmXml(
 ): AsyncGenerator<OsmElement[]> {
   const batch: OsmElement[] = [];
   const read = { inAll: 0, inBatch: 0, inObject: 0 };
-  const decoder = new TextDecoder('utf-8', { fatal: true });
   const parser = createParser(root, (element) => {
     batch.push(element);
     read.inObject = 0;
   });
 
-  for await (const chunk of inflate(source)) {
+  for await (const chunk of readText(source)) {
     if ((read.inAll += chunk.length) > MOST_XML_BYTES) {
       throw new Error(`It is larger than the limit of ${MOST_XML_BYTES / 1e6} MB`);
     }
     if ((read.inObject += chunk.length) > MOST_OBJECT_BYTES) {
       throw new Error(`One object is larger than the limit of ${MOST_OBJECT_BYTES / 1e6} MB`);
     }
-    parser.write(decoder.decode(chunk, { stream: true }));
+    parser.write(chunk);
     if ((read.inBatch += chunk.length) > BATCH_BYTES) {
       read.inBatch = 0;
       yield batch.splice(0);
     }
   }
-  parser.write(decoder.decode()).close();
+  parser.close();
   yield batch;
 }
 
@@ -60,8 +59,9 @@ function createParser(root: string, take: (element: OsmElement) => void) {
     } else if (name === 'nd') {
       if (element?.type === 'way') element.nodes.push(Number(attributes.ref));
     } else if (name === 'member' && element?.type === 'relation') {
-      const { type, ref, role = '' } = attributes;
-      element.members.push({ type: osmTypeSchema.parse(type), ref: Number(ref), role });
+      const { type = '', ref, role = '' } = attributes;
+      if (!isOsmType(type)) throw new Error(`relation/${element.id} has a member of no known type`);
+      element.members.push({ type, ref: Number(ref), role });
     } else if (isOsmType(name)) {
       deleted = deleting || attributes.visible === 'false';
       element = startElement(name, attributes, deleted);

@@ -98,7 +98,7 @@ test('a diff of 60,000 objects applies whole or not at all', async () => {
   for (let count = 0; count < 60_000; count++) history.addNode(SPOT, count % 5000 ? {} : TABLE);
 
   faults.inject(...FEED_FAULTS['a gzip file without its checksum']);
-  await expect(follow()).rejects.toThrow('unexpected end of file');
+  await expect(follow()).rejects.toThrow('cut short');
   expect(await dump()).toEqual(before);
   await follow();
   expect(await served()).toEqual(truth());
