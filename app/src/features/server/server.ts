@@ -20,6 +20,7 @@ export type Server = ReturnType<typeof createServer>;
 export function createServer({ config, network }: Dependencies) {
   // On the monotonic clock, which nobody can set.
   let pausedUntil = 0;
+  const pauseLeftMs = () => Math.max(0, pausedUntil - performance.now());
 
   function checkStatus({ status, headers }: Response): void {
     if (BUSY_STATUSES.includes(status)) {
@@ -32,7 +33,7 @@ export function createServer({ config, network }: Dependencies) {
   }
 
   async function getBytes(path: string, { onHeaders, ...options }: RequestOptions) {
-    if (performance.now() < pausedUntil) throw new ServerError('busy');
+    if (pauseLeftMs() > 0) throw new ServerError('busy');
     const check = (response: Response) => {
       checkStatus(response);
       onHeaders?.(response.headers);
@@ -60,5 +61,5 @@ export function createServer({ config, network }: Dependencies) {
     }
   }
 
-  return { getBytes, getText, getJson };
+  return { getBytes, getText, getJson, pauseLeftMs };
 }

@@ -1,13 +1,12 @@
 import type { Point } from '@changing-table/core/geo';
 import type { Lifecycle } from '../../services.ts';
-import { BACK_OFF_MS } from '../server/server.ts';
+import { BACK_OFF_MS, type Server } from '../server/server.ts';
 import { areaOf } from './area.ts';
 import type { Outage } from './outage.ts';
 import type { TablesStore } from './state.ts';
 import type { Sync } from './sync.ts';
 
 const POLL_MS = 60_000;
-const RETRY_MS = BACK_OFF_MS + 500;
 const AREA_FRESH_MS = 10 * 60_000;
 
 /** These do not pass by themselves, and each try may cost a download of the world. */
@@ -17,7 +16,11 @@ const LASTING_RETRY_MS = 5 * 60_000;
 export type Schedule = ReturnType<typeof startSchedule>;
 
 /** Decides when to ask the server. Failures reach the user through the store. */
-export function startSchedule(sync: Sync, store: TablesStore, lifecycle: Lifecycle) {
+export function startSchedule(
+  sync: Sync,
+  store: TablesStore,
+  { server, lifecycle }: { server: Server; lifecycle: Lifecycle },
+) {
   const areaRequests = new AbortController();
   const askedAt = new Map<string, number>();
   /** Null while the world is not being asked for. */
@@ -31,7 +34,7 @@ export function startSchedule(sync: Sync, store: TablesStore, lifecycle: Lifecyc
     await sync.world(signal).catch(() => {});
     if (signal.aborted) return;
     clearTimeout(timer);
-    timer = setTimeout(syncNow, pauseAfter(store.getState().outage));
+    timer = setTimeout(syncNow, pauseAfter(store.getState().outage, server));
   }
 
   function pauseWorld(): void {
@@ -43,7 +46,7 @@ export function startSchedule(sync: Sync, store: TablesStore, lifecycle: Lifecyc
   function isDue(area: string): boolean {
     const { asOf, areas } = store.getState();
     const isFresh = Math.abs(Date.now() - (areas.get(area) ?? -Infinity)) < AREA_FRESH_MS;
-    const justAsked = performance.now() - (askedAt.get(area) ?? -Infinity) < RETRY_MS;
+    const justAsked = performance.now() - (askedAt.get(area) ?? -Infinity) < BACK_OFF_MS;
     return !asOf && !isFresh && !justAsked;
   }
 
@@ -69,7 +72,8 @@ export function startSchedule(sync: Sync, store: TablesStore, lifecycle: Lifecyc
   return { syncNow, loadAround, stop };
 }
 
-function pauseAfter(outage: Outage | null): number {
+function pauseAfter(outage: Outage | null, server: Server): number {
   if (!outage) return POLL_MS;
-  return LASTING.includes(outage) ? LASTING_RETRY_MS : RETRY_MS;
+  if (outage === 'busy') return server.pauseLeftMs();
+  return LASTING.includes(outage) ? LASTING_RETRY_MS : BACK_OFF_MS;
 }

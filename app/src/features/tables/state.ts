@@ -12,6 +12,8 @@ export interface TablesState {
   areas: ReadonlyMap<string, number>;
   /** Set from the first failure until a sync succeeds, however often the app tries in between. */
   outage: Outage | null;
+  /** When the last try to sync ended, well or not. */
+  checkedAt: number | null;
   /** How far the device's clock is ahead, or 0 where it is about right. */
   clockErrorMs: number;
 }

@@ -1,7 +1,7 @@
 import type { Unpacked } from '@changing-table/core/wire/unpack';
 import type { Database, Services } from '../../services.ts';
 import type { Server } from '../server/server.ts';
-import { outageOf } from './outage.ts';
+import { outageOf, type Outage } from './outage.ts';
 import { fetchArea, fetchChanges, fetchWorld } from './requests.ts';
 import type { TablesStore } from './state.ts';
 import { storedAreas, storedCursor } from './stored.ts';
@@ -46,7 +46,11 @@ export function createSync({ database, server, store, exclusively, otherTabs }: 
     }
     if (follow(changes)) await storeChanges(database, changes);
     await announce();
-    store.setState({ outage: null, clockErrorMs: changes.clockErrorMs });
+    conclude(null, changes.clockErrorMs);
+  }
+
+  function conclude(outage: Outage | null, clockErrorMs: number): void {
+    store.setState({ outage, clockErrorMs, checkedAt: Date.now() - clockErrorMs });
   }
 
   async function reporting(work: Promise<void>, signal?: AbortSignal): Promise<void> {
@@ -54,7 +58,7 @@ export function createSync({ database, server, store, exclusively, otherTabs }: 
       await work;
     } catch (error) {
       // Without the server there is no telling whether the user has since set the clock right.
-      if (!signal?.aborted) store.setState({ outage: outageOf(error), clockErrorMs: 0 });
+      if (!signal?.aborted) conclude(outageOf(error), 0);
       throw error;
     }
   }

@@ -31,6 +31,7 @@ export async function openTables(dependencies: Dependencies) {
     asOf: null,
     areas: new Map(),
     outage: null,
+    checkedAt: null,
     clockErrorMs: 0,
   }));
   const sync = createSync({ ...dependencies, database, store });
@@ -51,7 +52,7 @@ export async function openTables(dependencies: Dependencies) {
   await sync.reload();
 
   function start(): Stop {
-    schedule = startSchedule(sync, store, lifecycle);
+    schedule = startSchedule(sync, store, dependencies);
     const stops = [
       schedule.stop,
       lifecycle.onChange(syncNow),
