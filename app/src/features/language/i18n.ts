@@ -20,3 +20,6 @@ export function activateLanguage(language: Language, formats: string = language)
     messages: LANGUAGES[language].messages,
   });
 }
+
+// Until the settings have been read, and for the screen that says they could not be.
+activateLanguage('en');

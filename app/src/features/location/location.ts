@@ -87,3 +87,8 @@ export function createLocation({ location, lifecycle }: Pick<Services, 'location
     },
   };
 }
+
+/** There is no position yet, but one may come by itself. */
+export function isLocating({ permission, fix, unavailable }: LocationState): boolean {
+  return !fix && !unavailable && permission !== 'denied';
+}

@@ -19,7 +19,7 @@ const settingsSchema = z.object({
   hasCentralKey: flag,
   navApp: z.string().nullable().catch(null),
   lastViewport: z
-    .object({ lat: z.number(), lon: z.number(), zoom: z.number() })
+    .object({ lat: z.number(), lon: z.number(), zoom: z.number(), movedAt: z.number() })
     .nullable()
     .catch(null),
   /** Null follows the device. */

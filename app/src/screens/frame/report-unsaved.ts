@@ -1,4 +1,7 @@
 import { i18n } from '../../features/language/i18n.ts';
+import { outageText } from '../../features/language/outages.ts';
+import { isDiskFull } from '../../features/storage/failures.ts';
+import { NewerDatabaseError } from '../../features/storage/migrate.ts';
 import { showToast } from '../../ui/toast.tsx';
 
 export function reportUnsaved(error: unknown): void {
@@ -6,8 +9,9 @@ export function reportUnsaved(error: unknown): void {
 }
 
 export function storageFailureText(error: unknown): string {
-  const message = error instanceof Error ? error.message : String(error);
-  return /full|quota/i.test(message)
-    ? i18n.t('Its storage is full. Free some space and try again.')
-    : message;
+  if (isDiskFull(error)) return outageText('diskFull');
+  if (error instanceof NewerDatabaseError) {
+    return i18n.t('A newer version of the app stored your data. Update the app to open it.');
+  }
+  return error instanceof Error ? error.message : String(error);
 }

@@ -20,7 +20,6 @@ declare global {
       Table: { ref: TableRef };
       SameSpot: { refs: TableRef[] };
       RoutePicker: { to: Destination };
-      Settings: undefined;
       Privacy: undefined;
       Credits: undefined;
     }

@@ -3,7 +3,7 @@ import { useFeatures } from './features.ts';
 
 const TICK_MS = 15_000;
 
-/** Epoch milliseconds, fresh enough for text that counts minutes. */
+/** The device's epoch milliseconds, fresh enough for text that counts minutes. */
 export function useNow(): number {
   const { lifecycle } = useFeatures().services;
   const [now, setNow] = useState(Date.now);

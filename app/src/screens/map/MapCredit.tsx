@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { i18n } from '../../features/language/i18n.ts';
+import { Text } from '../../ui/Text.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { useStack } from '../frame/routes.ts';
+
+export function MapCredit() {
+  const theme = useTheme();
+  const stack = useStack();
+  return (
+    <Touchable onPress={() => stack.navigate('Credits')} style={styles.target}>
+      <Text variant="caption" style={[styles.credit, { backgroundColor: theme.map.land }]}>
+        {i18n.t('© OpenStreetMap contributors')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '75%', justifyContent: 'flex-end' },
+  credit: { fontSize: 11, paddingHorizontal: 4, borderRadius: 4 },
+});

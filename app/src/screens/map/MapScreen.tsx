@@ -1,0 +1,71 @@
+import { refOf, type TableRef } from '@changing-table/core/osm';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { i18n } from '../../features/language/i18n.ts';
+import { useFeatures } from '../frame/features.ts';
+import { useStack, type TabRoutes } from '../frame/routes.ts';
+import { useSetting } from '../frame/use-setting.ts';
+import { useTable } from '../frame/use-table.ts';
+import { SHARE_OVER_MAP } from '../table/TableSheet.tsx';
+import { cameraBelow, cameraFor, DOOR_ZOOM } from './cameras.ts';
+import { MapControls } from './MapControls.tsx';
+import { markersOf } from './markers.ts';
+import { useCamera } from './use-camera.ts';
+import { usePins } from './use-pins.ts';
+
+interface Props {
+  route: { params?: TabRoutes['Map'] };
+  /** The table whose detail lies over the map. */
+  openRef: TableRef | undefined;
+}
+
+export function MapScreen({ route, openRef }: Props) {
+  const { services, location } = useFeatures();
+  const stack = useStack();
+  const window = useWindowDimensions();
+  const [view] = useSetting('view');
+  const { fix, picked } = useStore(location.store);
+  const { camera, viewport, moveTo, moveToUser, onViewportChange } = useCamera();
+
+  const pins = usePins(viewport);
+  const lookup = useTable(openRef);
+  const open = openRef && lookup?.status === 'found' ? lookup.table : null;
+
+  const target = route.params?.target;
+  const showTarget = useEffectEvent(() => target && moveTo(cameraFor(target, window)));
+  useEffect(() => showTarget(), [target]);
+
+  const shownRef = open && refOf(open);
+  const showOpenAboveSheet = useEffectEvent(() => {
+    const zoom = viewport && pins.some(({ key }) => key === shownRef) ? viewport.zoom : DOOR_ZOOM;
+    if (open) moveTo(cameraBelow(open, (window.height * SHARE_OVER_MAP) / 2.6, zoom));
+  });
+  useEffect(() => showOpenAboveSheet(), [shownRef]);
+
+  function openPin(key: string) {
+    const pin = pins.find((one) => one.key === key);
+    if (pin?.kind === 'table') stack.navigate('Table', { ref: refOf(pin.table) });
+    if (pin?.kind === 'stack') stack.navigate('SameSpot', { refs: pin.tables.map(refOf) });
+    if (pin?.kind === 'cluster') moveTo({ lat: pin.lat, lon: pin.lon, zoom: pin.zoom });
+  }
+
+  // The controls come first, so that a keyboard or screen reader need not pass every pin.
+  return (
+    <View style={styles.screen}>
+      <MapControls viewport={viewport} hidden={open !== null} onLocate={moveToUser} />
+      <services.MapView
+        label={i18n.t('Map of changing tables')}
+        camera={camera}
+        markers={markersOf(pins, view, open)}
+        user={fix}
+        flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : undefined}
+        onViewportChange={onViewportChange}
+        onMarkerPress={openPin}
+        onPress={fix ? undefined : (point) => location.pick({ ...point, label: null })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

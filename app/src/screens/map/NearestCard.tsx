@@ -1,0 +1,53 @@
+import { refOf } from '@changing-table/core/osm';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { i18n } from '../../features/language/i18n.ts';
+import { titleOf } from '../../features/language/kinds.ts';
+import { roomsText } from '../../features/language/rooms.ts';
+import { isLocating } from '../../features/location/location.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Disc } from '../../ui/Pin.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { floating, RADIUS, useTheme } from '../../ui/theme.ts';
+import { useFeatures } from '../frame/features.ts';
+import { useStack } from '../frame/routes.ts';
+import { useDistanceText } from '../frame/use-distance-text.ts';
+import { RouteButton } from '../route/RouteButton.tsx';
+import { TableSummary } from '../table/TableSummary.tsx';
+
+export function NearestCard() {
+  const { nearest, location } = useFeatures();
+  const theme = useTheme();
+  const stack = useStack();
+  const distanceText = useDistanceText();
+  const result = useStore(nearest.store, (state) => state.result);
+  const locating = useStore(location.store, isLocating);
+
+  if (result.status !== 'ready' || !result.lead) {
+    const text = {
+      noOrigin: locating && i18n.t('Finding your position…'),
+      loading: i18n.t('Loading tables…'),
+      unavailable: i18n.t('The tables here are not on this device yet.'),
+      ready: i18n.t('No reachable table within 50 km.'),
+    }[result.status];
+    return text && <Banner tone="floating" icon={Info} text={text} />;
+  }
+
+  const { table, distanceM } = result.lead;
+  return (
+    <View
+      role="region"
+      aria-label={i18n.t('Nearest table')}
+      style={[floating(theme), { borderRadius: RADIUS.card }]}
+    >
+      <Row
+        leading={<Disc colour="green" pending={table.pending} />}
+        title={`${titleOf(table)} · ${distanceText(distanceM)}`}
+        detail={<TableSummary start={roomsText(table)} found={result.lead} />}
+        actions={<RouteButton table={table} />}
+        onPress={() => stack.navigate('Table', { ref: refOf(table) })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { i18n } from '../../features/language/i18n.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Page } from '../../ui/Page.tsx';
+import { useStack } from '../frame/routes.ts';
+
+export function MineScreen() {
+  const stack = useStack();
+  const settings = (
+    <IconButton
+      variant="sunken"
+      icon={Settings}
+      label={i18n.t('Settings')}
+      onPress={() => stack.navigate('Settings')}
+    />
+  );
+  return (
+    <Page title={i18n.t('Mine')} accessory={settings}>
+      {null}
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ElementType } from 'react';
+import { useStore } from 'zustand';
+import { useTheme } from '../../ui/theme.ts';
+import { CreditsPage } from '../about/CreditsPage.tsx';
+import { PrivacyPage } from '../about/PrivacyPage.tsx';
+import { useFeatures } from '../frame/features.ts';
+import type { Routes } from '../frame/routes.ts';
+import { RoutePickerSheet } from '../route/RoutePickerSheet.tsx';
+import { settingsPages, settingsSheets } from '../settings/routes.ts';
+import { SameSpotSheet } from '../table/SameSpotSheet.tsx';
+import { TableSheet } from '../table/TableSheet.tsx';
+import { pathOfState, stateOfPath, TAB_PATHS } from './paths.ts';
+import { Tabs } from './Tabs.tsx';
+import { useDataToasts } from './use-data-toasts.ts';
+
+const PAGES = { Tabs, Privacy: PrivacyPage, Credits: CreditsPage, ...settingsPages };
+
+const SHEETS = {
+  Table: TableSheet,
+  SameSpot: SameSpotSheet,
+  RoutePicker: RoutePickerSheet,
+  ...settingsSheets,
+};
+
+/** A sheet slides in by itself, over a route that hides nothing. */
+const AS_SHEET: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+const Stack = createNativeStackNavigator();
+
+export function Navigator() {
+  const { services, language } = useFeatures();
+  const theme = useTheme();
+  // Screens are given as render functions, so all of them follow a change of language from here.
+  useStore(language.store);
+  useDataToasts();
+
+  const linking: LinkingOptions<Routes> = {
+    prefixes: [],
+    ...services.links.incoming,
+    config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS } } },
+    getStateFromPath: stateOfPath,
+    getPathFromState: pathOfState,
+  };
+  const colors = {
+    primary: theme.action,
+    background: theme.background,
+    card: theme.surface,
+    text: theme.text,
+    border: theme.line,
+    notification: theme.action,
+  };
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, dark: theme.dark, colors }}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Changing Table Map'].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {screensOf(PAGES)}
+        <Stack.Group screenOptions={AS_SHEET}>{screensOf(SHEETS)}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function screensOf(components: Record<string, ElementType>) {
+  return Object.entries(components).map(([name, Screen]) => (
+    <Stack.Screen key={name} name={name}>
+      {({ route }) => <Screen route={route} />}
+    </Stack.Screen>
+  ));
+}

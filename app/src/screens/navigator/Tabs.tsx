@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
+import Navigation from 'lucide-react-native/icons/navigation';
+import User from 'lucide-react-native/icons/user';
+import type { ElementType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { i18n } from '../../features/language/i18n.ts';
+import { Icon, type Glyph } from '../../ui/Icon.tsx';
+import { useTheme } from '../../ui/theme.ts';
+import { activeTabOf, openTableOf } from '../frame/navigation-state.ts';
+import type { TabRoutes } from '../frame/routes.ts';
+import { MapScreen } from '../map/MapScreen.tsx';
+import { MineScreen } from '../mine/MineScreen.tsx';
+import { NearestScreen } from '../nearest/NearestScreen.tsx';
+
+const BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const openRef = useNavigationState((stack) =>
+    activeTabOf(stack) === 'Map' ? openTableOf(stack) : undefined,
+  );
+  const tabs: [keyof TabRoutes, string, Glyph, ElementType][] = [
+    ['Map', i18n.t('Map'), MapIcon, MapScreen],
+    ['Nearest', i18n.t('Nearest'), Navigation, NearestScreen],
+    ['Mine', i18n.t('Mine'), User, MineScreen],
+  ];
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: theme.muted,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {tabs.map(([name, title, glyph, Screen]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon glyph={glyph} size={22} colour={focused ? 'action' : 'muted'} />
+            ),
+          }}
+        >
+          {({ route }) => (
+            <Scene name={name}>
+              <Screen route={route} openRef={openRef} />
+            </Scene>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** The browser keeps a visited tab's controls on the page, under the active tab. */
+function Scene({ name, children }: { name: string; children: ReactNode }) {
+  const active = useNavigationState((state) => state.routes[state.index]?.name === name);
+  return (
+    <View role="main" {...{ inert: !active }} style={styles.scene}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  label: { fontSize: 12, fontWeight: '600' },
+});

@@ -1,0 +1,71 @@
+import { bearing, distanceM } from '@changing-table/core/geo';
+import { useNavigationState } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { i18n } from '../../features/language/i18n.ts';
+import { kindText, titleOf } from '../../features/language/kinds.ts';
+import { directionText } from '../../features/language/measures.ts';
+import { floorText } from '../../features/language/visit.ts';
+import type { ShownTable } from '../../features/tables/overlay.ts';
+import { useFeatures } from '../frame/features.ts';
+import { activeTabOf } from '../frame/navigation-state.ts';
+import type { ScreenProps } from '../frame/routes.ts';
+import { SheetScreen } from '../frame/SheetScreen.tsx';
+import { useDistanceText } from '../frame/use-distance-text.ts';
+import { useTable } from '../frame/use-table.ts';
+import { RouteButton } from '../route/RouteButton.tsx';
+import { Facts } from './Facts.tsx';
+import { RoomPanel } from './RoomPanel.tsx';
+import { ShareButton } from './ShareButton.tsx';
+import { TablesNotice } from './TablesNotice.tsx';
+
+/** The share of the window that the sheet may take over the map, which shows the pin above it. */
+export const SHARE_OVER_MAP = 0.72;
+
+export function TableSheet({ route }: ScreenProps<'Table'>) {
+  const lookup = useTable(route.params.ref);
+  if (!lookup) return null;
+  if (lookup.status === 'found') return <Detail table={lookup.table} />;
+  return (
+    <SheetScreen title={i18n.t('Changing table')}>
+      <TablesNotice status={lookup.status} />
+    </SheetScreen>
+  );
+}
+
+function Detail({ table }: { table: ShownTable }) {
+  const origin = useStore(useFeatures().location.store, ({ picked, fix }) => picked ?? fix);
+  const overMap = useNavigationState(activeTabOf) === 'Map';
+  const distanceText = useDistanceText();
+
+  const whereabouts = [
+    table.name && kindText(table.kind),
+    table.street,
+    floorText(table.floor),
+    origin &&
+      i18n.t('{distance} {direction}', {
+        distance: distanceText(distanceM(origin, table)),
+        direction: directionText(bearing(origin, table)),
+      }),
+  ];
+
+  return (
+    <SheetScreen
+      title={titleOf(table)}
+      subtitle={whereabouts.filter(Boolean).join(' · ')}
+      {...(overMap && { clear: true, maxShare: SHARE_OVER_MAP })}
+    >
+      <RoomPanel table={table} />
+      <View style={styles.actions}>
+        <RouteButton table={table} style={styles.route} />
+        {table.osmId > 0 && <ShareButton table={table} />}
+      </View>
+      <Facts table={table} />
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  route: { flexGrow: 1 },
+});
