@@ -1,10 +1,11 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
 import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useReducer, useRef, useState } from 'react';
 import type { MapViewProps } from '../../../ui/map-view.ts';
 import { useTheme } from '../../../ui/theme.ts';
 import { UserDot } from '../../../ui/UserDot.tsx';
+import { network } from '../network.ts';
 import { createMap, moveTo } from './create-map.ts';
 import { FlagMarker } from './FlagMarker.tsx';
 import { Marker } from './Marker.tsx';
@@ -20,14 +21,16 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
   const [map, setMap] = useState<MapLibre>();
   const [hasTiles, setHasTiles] = useState(true);
   const [canDraw, setCanDraw] = useState(true);
-  const latest = useEffectEvent(() => ({ ...props, palette }));
+  const [attempt, tryTilesAgain] = useReducer((count: number) => count + 1, 0);
+  const style = useMemo(() => mapStyle(palette, attempt), [palette, attempt]);
+  const latest = useEffectEvent(() => ({ ...props, style }));
 
   useEffect(() => {
     if (!container.current) return;
     return createMap(container.current, {
       tilesUrl,
       camera: latest().camera,
-      style: mapStyle(latest().palette),
+      style: latest().style,
       onReady: setMap,
       onFailure: () => setCanDraw(false),
       onViewportChange: (viewport) => latest().onViewportChange(viewport),
@@ -42,18 +45,19 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
 
   useEffect(() => map && moveTo(map, camera), [map, camera]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(() => (hasTiles ? undefined : network.onReconnect(tryTilesAgain)), [hasTiles]);
 
-  // A new style resets what the three effects after it set, so they follow the palette too.
-  useEffect(() => void map?.setStyle(mapStyle(palette)), [map, palette]);
+  // A new style resets what the three effects after it set, so they follow it.
+  useEffect(() => void map?.setStyle(style), [map, style]);
   useEffect(() => {
     map?.setLayoutProperty('grid', 'visibility', hasTiles ? 'none' : 'visible');
-  }, [map, palette, hasTiles]);
+  }, [map, style, hasTiles]);
   useEffect(() => {
     void map?.getSource<GeoJSONSource>('streets')?.setData(streets);
-  }, [map, palette, streets]);
+  }, [map, style, streets]);
   useEffect(() => {
     void map?.getSource<GeoJSONSource>('accuracy')?.setData(user ? accuracyCircle(user) : NOTHING);
-  }, [map, palette, user]);
+  }, [map, style, user]);
 
   if (!canDraw) return <NoMap cause="graphics" />;
   return (

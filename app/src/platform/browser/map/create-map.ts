@@ -2,6 +2,7 @@ import { boxOf } from '@changing-table/core/geo';
 import { Map as MapLibre, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import type { Stop } from '../../../services.ts';
 import type { Camera, Viewport } from '../../../ui/map-view.ts';
+import { DARK, LIGHT } from '../../../ui/palette.ts';
 import { gridSquare } from './grid.ts';
 import { pointOf } from './point-of.ts';
 import { watchPresses, type PressListeners } from './presses.ts';
@@ -38,8 +39,10 @@ export function createMap(container: HTMLElement, options: Options): Stop | unde
     options.onViewportChange({ ...pointOf(map.getCenter()), zoom: map.getZoom(), box });
   }
 
-  map.setMissingStyleImageResolver((colour) => void map.addImage(colour, gridSquare(colour)));
-  map.on('style.load', () => options.onReady(map));
+  map.on('style.load', () => {
+    for (const colour of [LIGHT.map.grid, DARK.map.grid]) map.addImage(colour, gridSquare(colour));
+    options.onReady(map);
+  });
   map.on('moveend', reportViewport);
   reportViewport();
   const stops = [watchPresses(map, options), watchTiles(map, options.onTilesChange)];

@@ -16,7 +16,7 @@ const roads = (...classes: string[]) => ({
 const saved = (kind: string) => ({ source: 'streets', filter: isOneOf('kind', [kind]) });
 
 /** A quiet map on the OpenMapTiles schema. It names no glyphs, so labels use the device's fonts. */
-export function mapStyle({ map: colours, action }: Palette): StyleSpecification {
+export function mapStyle({ map: colours, action }: Palette, attempt = 0): StyleSpecification {
   const places = (classes: string[], size: number, minzoom: number, maxzoom: number) =>
     nameLayer(`place-${classes[0]}`, colours, {
       ...tiles('place'),
@@ -30,7 +30,13 @@ export function mapStyle({ map: colours, action }: Palette): StyleSpecification 
     version: 8,
     transition: { duration: 0 },
     sources: {
-      tiles: { type: 'vector', tiles: ['tiles://{z}/{x}/{y}'], maxzoom: 14, sparse: true },
+      // MapLibre asks for failed tiles again only when their source has changed.
+      tiles: {
+        type: 'vector',
+        tiles: [`tiles://${attempt}/{z}/{x}/{y}`],
+        maxzoom: 14,
+        sparse: true,
+      },
       streets: { type: 'geojson', data: NOTHING, maxzoom: 15 },
       accuracy: { type: 'geojson', data: NOTHING },
     },
@@ -40,7 +46,7 @@ export function mapStyle({ map: colours, action }: Palette): StyleSpecification 
         id: 'grid',
         type: 'background',
         layout: { visibility: 'none' },
-        // The picture is named by its colour, and drawn when the map asks for it.
+        // The picture is named by its colour.
         paint: { 'background-pattern': colours.grid },
       },
       ...groundLayers(colours),

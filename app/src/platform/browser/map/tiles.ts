@@ -10,7 +10,7 @@ const SILENCE_MS = 4000;
 const tileJsonSchema = z.object({ tiles: z.tuple([z.string()], z.string()) });
 
 /**
- * Answers the style's `tiles://z/x/y`. MapLibre by itself asks for a TileJSON only once, so a map
+ * Answers the style's `tiles://` addresses. MapLibre by itself asks for a TileJSON only once, so a map
  * opened offline would stay blank, and it cannot tell "not covered" from "nothing there".
  */
 export function serveTiles(tilesUrl: string): void {
@@ -70,9 +70,5 @@ export function watchTiles(map: MapLibre, onChange: (available: boolean) => void
     clearTimeout(silence);
   });
 
-  const stopRetrying = network.onReconnect(() => reported === false && map.refreshTiles('tiles'));
-  return () => {
-    stopRetrying();
-    clearTimeout(silence);
-  };
+  return () => clearTimeout(silence);
 }
