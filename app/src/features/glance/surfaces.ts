@@ -12,6 +12,6 @@ export interface Fence {
   isAllowed: () => Promise<boolean>;
   /** Asks for location at all times, or opens the system's settings where it will not ask again. */
   request: () => Promise<boolean>;
-  moveTo: (centre: Point) => Promise<void>;
+  moveTo: (centre: Point, radiusM: number) => Promise<void>;
   remove: () => Promise<void>;
 }

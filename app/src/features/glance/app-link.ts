@@ -1,0 +1,9 @@
+export const SCHEME = 'changingtable';
+
+/** A link that opens the phone app at a path, such as `table/node/123`. */
+export function appLink(path: string): string {
+  return `${SCHEME}://${path}`;
+}
+
+/** What Android's launcher shortcut opens. */
+export const SHORTCUT_LINK = appLink('glance');
