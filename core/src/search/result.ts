@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boxAround, type Point } from '../geo.ts';
 import { osmTypeSchema } from '../osm.ts';
 
 export const MAX_RESULTS = 10;
@@ -17,8 +18,23 @@ export const searchResultSchema = z.object({
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
+type LabelPart = string | null | undefined;
+
+/** How much of the map to show around something whose extent is not known. */
+const RADIUS_M = { region: 100_000, town: 3000, street: 400, address: 150, table: 150, place: 150 };
+
+/** The first part with any text is the name. */
+export function spotResult(
+  kind: SearchResult['kind'],
+  { lat, lon }: Point,
+  parts: LabelPart[],
+): SearchResult {
+  const bbox = boxAround({ lat, lon }, RADIUS_M[kind]);
+  return { label: labelOf(...parts), name: parts.find(Boolean) ?? '', lat, lon, bbox, kind };
+}
+
 /** "Berlin, Germany" rather than "Berlin, Berlin, Germany". */
-export function labelOf(...parts: (string | null | undefined)[]): string {
+export function labelOf(...parts: LabelPart[]): string {
   return [...new Set(parts.filter(Boolean))].join(', ');
 }
 

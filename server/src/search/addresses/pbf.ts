@@ -1,0 +1,58 @@
+import { open } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { pipeline, type TransformCallback } from 'node:stream';
+import { OSMTransform } from 'osm-pbf-parser-node';
+import { reasonOf } from '../../reason.ts';
+import type { Extract, MapObject } from './extract.ts';
+import { WANTED_KEYS } from './gather.ts';
+
+type Parsed =
+  | Exclude<MapObject, { type: 'way' }>
+  | (Pick<MapObject, 'id' | 'tags'> & { type: 'way'; refs: number[] });
+
+/** The library throws on a damaged block, which inside a stream would end the process. */
+class Parser extends OSMTransform {
+  override _transform(chunk: Buffer, encoding: BufferEncoding, done: TransformCallback) {
+    try {
+      super._transform(chunk, encoding, done);
+    } catch (error) {
+      done(new Error(reasonOf(error)));
+    }
+  }
+}
+
+/** An `.osm.pbf` file. Progress is the share of it that the current reading has covered. */
+export function pbfExtract(path: string, onProgress?: (share: number) => void): Extract {
+  return { name: basename(path), read: () => readBlocks(path, onProgress) };
+}
+
+async function* readBlocks(path: string, onProgress?: (share: number) => void) {
+  const file = await open(path);
+  try {
+    // Any other file's first bytes would be taken for the length of an enormous block.
+    const { buffer: start } = await file.read(Buffer.alloc(32), 0, 32, 0);
+    if (start.readUInt16BE() !== 0 || !start.includes('OSMHeader')) {
+      throw new Error(`${path} is not an .osm.pbf file. "osmium cat" converts other formats.`);
+    }
+    const { size } = await file.stat();
+    const bytes = file.createReadStream({ start: 0 });
+    for await (const block of parse(bytes, path)) {
+      yield block.map((each): MapObject =>
+        each.type === 'way' ? { ...each, nodes: each.refs } : each,
+      );
+      onProgress?.(bytes.bytesRead / size);
+    }
+  } finally {
+    await file.close();
+  }
+}
+
+async function* parse(bytes: NodeJS.ReadableStream, path: string): AsyncGenerator<Parsed[]> {
+  const withTags = { node: WANTED_KEYS, way: WANTED_KEYS, relation: WANTED_KEYS };
+  try {
+    // A failure anywhere in the pipeline is thrown by its last stream.
+    yield* pipeline(bytes, new Parser({ withTags }, { readableHighWaterMark: 1 }), () => {});
+  } catch (cause) {
+    throw new Error(`${path} is damaged or cut short (${reasonOf(cause)}).`, { cause });
+  }
+}

@@ -1,0 +1,93 @@
+import type { Pool, PoolClient } from 'pg';
+import { inTransaction } from '../../mirror/transaction.ts';
+import { insertRows } from '../insert-rows.ts';
+import { readDump } from './dump.ts';
+import { placesOf } from './gazetteer.ts';
+import type { NewPlace, Place, PlaceName } from './place.ts';
+
+/** Few enough that preparing them holds up no request. */
+const NAMES_PER_BATCH = 2000;
+
+/**
+ * Adds the places of at least this population that the first load still lacks. It does nothing
+ * while another process loads places. Resolves to whether they are all there.
+ */
+export function loadPlacesDownTo(
+  pool: Pool,
+  population: number,
+  { path, signal }: { path: string; signal?: AbortSignal },
+): Promise<boolean> {
+  return inTransaction(pool, 'READ COMMITTED', async (client) => {
+    const { rows } = await client.query<{ loaded: number }>(
+      'SELECT down_to_population AS loaded FROM places_loaded FOR UPDATE SKIP LOCKED',
+    );
+    const loaded = rows[0]?.loaded;
+    if (loaded === undefined) return false;
+    if (loaded > population) {
+      await insertPlaces(client, placesOf(readDump(path), [population, loaded], signal));
+      await finish(client, population, path);
+    }
+    return true;
+  });
+}
+
+/** Replaces the places of each country in the dump, all at once. Resolves to their number. */
+export function importPlaces(
+  pool: Pool,
+  path: string,
+  onProgress?: (places: number) => void,
+): Promise<number> {
+  return inTransaction(pool, 'READ COMMITTED', async (client) => {
+    await client.query('SELECT FROM places_loaded FOR UPDATE');
+    const places = placesOf(readDump(path), [0, Infinity]);
+    const { firstId, count } = await insertPlaces(client, places, onProgress);
+    if (count === 0) throw new Error(`${path} holds no towns.`);
+    await client.query(DELETE_REPLACED, [firstId]);
+    await finish(client, 0, path);
+    return count;
+  });
+}
+
+const DELETE_REPLACED = `
+  WITH replaced AS (
+    DELETE FROM places
+    WHERE id < $1 AND country = ANY (ARRAY(SELECT DISTINCT country FROM places WHERE id >= $1))
+    RETURNING id
+  )
+  DELETE FROM place_names USING replaced WHERE place = replaced.id`;
+
+async function insertPlaces(
+  client: PoolClient,
+  newPlaces: AsyncIterable<NewPlace>,
+  onProgress?: (places: number) => void,
+) {
+  const { rows } = await client.query<{ last: number | null }>(
+    'SELECT max(id) AS last FROM places',
+  );
+  const firstId = (rows[0]?.last ?? 0) + 1;
+  const places: Place[] = [];
+  const placeNames: (PlaceName & { place: number })[] = [];
+  let count = 0;
+
+  async function flush() {
+    await insertRows(client, 'places', places.splice(0));
+    await insertRows(client, 'place_names', placeNames.splice(0));
+    onProgress?.(count);
+  }
+
+  for await (const { names, ...place } of newPlaces) {
+    const id = firstId + count++;
+    places.push({ id, ...place });
+    placeNames.push(...names.map((name) => ({ ...name, place: id })));
+    if (placeNames.length >= NAMES_PER_BATCH) await flush();
+  }
+  await flush();
+  return { firstId, count };
+}
+
+async function finish(client: PoolClient, population: number, path: string): Promise<void> {
+  const { rowCount } = await client.query('SELECT FROM places LIMIT 1');
+  if (population === 0 && rowCount === 0) throw new Error(`${path} holds no towns.`);
+  await client.query('UPDATE places_loaded SET down_to_population = $1', [population]);
+  await client.query('ANALYZE places, place_names');
+}
