@@ -6,6 +6,10 @@ import pg from 'pg';
 export interface OwnDatabase {
   url: string;
   drop: () => Promise<void>;
+  run: (sql: string) => Promise<void>;
+  /** Outages of this database alone. */
+  cutConnections: () => Promise<void>;
+  refuseConnections: (refuse: boolean) => Promise<void>;
 }
 
 /** An empty database with a name of its own, for one test or benchmark. */
@@ -23,7 +27,15 @@ export async function recreateDatabase(name: string): Promise<OwnDatabase> {
 
   const url = new URL(server);
   url.pathname = name;
-  return { url: url.href, drop };
+  const sessions = `pg_stat_activity WHERE datname = ${pg.escapeLiteral(name)} AND usename = user`;
+  return {
+    url: url.href,
+    drop,
+    run: (sql) => run(url.href, sql),
+    cutConnections: () => run(server, `SELECT pg_terminate_backend(pid) FROM ${sessions}`),
+    refuseConnections: (refuse) =>
+      run(server, `ALTER DATABASE ${quoted} ALLOW_CONNECTIONS ${!refuse}`),
+  };
 }
 
 /** The ways in which Homebrew, Linux packages and Docker let a developer in. */

@@ -33,7 +33,7 @@ export async function createApi(
   // Every reply is public and no request carries credentials, so any origin may read them.
   await api.register(cors, {
     methods: ['GET', 'HEAD'],
-    exposedHeaders: ['etag', 'retry-after', 'content-encoding'],
+    exposedHeaders: '*',
   });
   if (rateLimit > 0) await limitRate(api, rateLimit);
   await describeRoutes(api);

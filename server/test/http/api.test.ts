@@ -79,7 +79,7 @@ test('a caller past the limit is told when to come back, also on another origin'
     'retry-after': expect.stringMatching(/^[1-9]\d?$/),
     'cache-control': 'no-store',
     'access-control-allow-origin': '*',
-    'access-control-expose-headers': expect.stringContaining('retry-after'),
+    'access-control-expose-headers': '*',
   });
   expect(await statusFor('192.0.2.2')).toBe(200);
 });
