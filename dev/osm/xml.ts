@@ -10,16 +10,18 @@ export function toOsmChange(versions: Version[], deletesKeepPosition = true): st
   return document('osmChange', entries);
 }
 
-/** What `osmium cat -f osm` writes. */
+/** A map file, as `osmium cat -f osm` writes one. */
 export function toOsmFile(versions: Version[]): string {
-  const entries = inOsmOrder(versions).map((version) => toXml(version, true));
+  const entries = inOsmOrder(versions).map((version) =>
+    toXml(version, true, { visible: String(version.visible) }),
+  );
   return document('osm', entries);
 }
 
-function toXml(object: Version, withPosition: boolean): string {
+function toXml(object: Version, withPosition: boolean, more = {}): string {
   const { type, id, version, timestamp, uid, user, changeset } = object;
   const position = type === 'node' && withPosition && { lat: object.lat, lon: object.lon };
-  return element(type, { id, version, timestamp, uid, user, changeset, ...position }, [
+  return element(type, { id, version, timestamp, uid, user, changeset, ...position, ...more }, [
     ...(type === 'way' ? object.nodes.map((ref) => element('nd', { ref })) : []),
     ...(type === 'relation' ? object.members.map((member) => element('member', member)) : []),
     ...Object.entries(object.tags).map(([k, v]) => element('tag', { k, v })),

@@ -4,7 +4,7 @@ import type { Pool, PoolClient } from 'pg';
 import { inTransaction } from './transaction.ts';
 
 export interface MirrorStatus {
-  /** Differs between databases. */
+  /** Changes when the database is rebuilt or restored. */
   epoch: string;
   revision: number;
   /**
@@ -55,8 +55,10 @@ async function* batches(client: PoolClient, after: number, { revision }: MirrorS
   }
 }
 
+// A restored dump gets a new table id, and with it a new epoch: apps may know more than it does.
 const STATUS = `
-  SELECT epoch, revision, osm_time AS "asOf", refreshed_at AS "refreshedAt"
+  SELECT epoch || '-' || tableoid AS epoch, revision,
+    osm_time AS "asOf", refreshed_at AS "refreshedAt"
   FROM mirror WHERE refreshed_at IS NOT NULL`;
 
 const ROWS = `

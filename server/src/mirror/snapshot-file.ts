@@ -1,4 +1,5 @@
-import type { OsmElement } from '@changing-table/core/osm';
+import { refOfElement } from '@changing-table/core/element-refs';
+import type { OsmElement, TableRef } from '@changing-table/core/osm';
 import { hasTable } from '@changing-table/core/tags/read-table';
 import { createReadStream } from 'node:fs';
 import { readOsmXml } from './osm-xml.ts';
@@ -17,14 +18,16 @@ export async function readSnapshotFile(path: string): Promise<Snapshot> {
       'It must be OSM XML. Convert it: osmium tags-filter FILE nwr/changing_table -o tables.osm',
     );
   }
-  const elements: OsmElement[] = [];
+  // A file may hold several versions of an object, oldest first.
+  const latest = new Map<TableRef, OsmElement>();
   for await (const batch of readOsmXml(createReadStream(path), 'osm')) {
-    for (const element of batch) elements.push(element);
-    if (elements.length > MOST_OBJECTS) {
+    for (const element of batch) latest.set(refOfElement(element), element);
+    if (latest.size > MOST_OBJECTS) {
       throw new Error(`It holds over ${MOST_OBJECTS} objects. Filter it with osmium tags-filter`);
     }
   }
 
+  const elements = [...latest.values()];
   const place = placeAmong(elements);
   const base = elements.reduce((time, one) => Math.max(time, Date.parse(one.timestamp) || 0), 0);
   const tables = elements.filter(({ tags }) => hasTable(tags));

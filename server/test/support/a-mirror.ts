@@ -3,8 +3,8 @@ import { refOf } from '@changing-table/core/osm';
 import { hasTable } from '@changing-table/core/tags/read-table';
 import { positionOf } from '@changing-table/dev/osm/overpass';
 import { startStandIn } from '@changing-table/dev/osm/stand-in';
+import { TINY_PLACES } from '@changing-table/dev/places/tiny-places';
 import { createThrowawayDatabase } from '@changing-table/dev/postgres';
-import { pino } from 'pino';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/database/open-database.ts';
 import { createLog } from '../../src/log.ts';
@@ -13,11 +13,13 @@ import { createPlacer } from '../../src/mirror/placer.ts';
 import { readMirror } from '../../src/mirror/read-mirror.ts';
 import { refresh } from '../../src/mirror/refresh.ts';
 import { readSettings } from '../../src/settings.ts';
+import { keptLog } from './kept-log.ts';
 
 export const HOUR = 3_600_000;
+export const EMPTY_DATABASE =
+  'DELETE FROM mirror; DELETE FROM osm_objects; INSERT INTO mirror DEFAULT VALUES';
 export const TABLE = { amenity: 'toilets', changing_table: 'yes' };
 export const SPOT = { lat: 52.5, lon: 13.4 };
-export const PATIENTLY = { timeout: 40_000, interval: 25 };
 
 /** Two corners of a building with this centre. */
 export const around = ({ lat, lon }) => [
@@ -39,7 +41,7 @@ export function oldTables(count) {
 }
 
 /** What the mirror should serve. */
-export function tablesOf({ history }) {
+function tablesOf({ history }) {
   const view = history.view();
   const tables = view.all().filter((one) => hasTable(one.tags) && positionOf(one, view));
   return Object.fromEntries(
@@ -71,17 +73,20 @@ export function useMirrors() {
     });
 
   return async function aMirror({ elements = oldTables(3), loaded = true, hoursAgo = 12 } = {}) {
-    await pool.query(
-      'DELETE FROM osm_objects; DELETE FROM mirror; INSERT INTO mirror DEFAULT VALUES',
-    );
+    await pool.query(EMPTY_DATABASE);
     // The stand-in's clock starts in the past, so that a test can let hours go by.
     let time = Math.floor(Date.now() / 1000) * 1000 - hoursAgo * HOUR;
     const osm = await startStandIn({ elements, now: () => time });
     onTestFinished(osm.stop);
 
-    const logged = [];
-    const log = pino({}, { write: (line) => logged.push(JSON.parse(line)) });
-    const env = { ...osm.env, DATABASE_URL: database.url, PORT: '0', POLL_SECONDS: '0.02' };
+    const { log, lines: logged } = keptLog();
+    const env = {
+      ...osm.env,
+      DATABASE_URL: database.url,
+      PLACES_FILE: TINY_PLACES,
+      PORT: '0',
+      POLL_SECONDS: '0.02',
+    };
     const mirror = { pool, log, settings: readSettings(env) };
     if (loaded) await refresh(mirror);
 

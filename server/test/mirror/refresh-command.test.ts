@@ -1,0 +1,91 @@
+import { toOsmChange, toOsmFile } from '@changing-table/dev/osm/xml';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { around, HOUR, oldTables, SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
+import { aWorld, eventually } from '../support/a-server.ts';
+import { spawnCommand } from '../support/spawn-command.ts';
+
+const aMirror = useMirrors();
+
+async function aFile(contents, name = 'all tables.osm') {
+  const folder = await mkdtemp(join(tmpdir(), 'tables-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, name), contents);
+  return join(folder, name);
+}
+
+test('beside a running server it refuses a great loss, and takes it with --force', async () => {
+  const { standIn, env, startLoaded } = await aWorld(oldTables(100));
+  const server = await startLoaded();
+  standIn.faults.lagMs.feed = Infinity;
+  for (let id = 1; id <= 60; id++) standIn.history.remove(`node/${id}`);
+
+  expect(await spawnCommand('refresh', env).ended).toEqual({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/^Took nothing from .*lacks 60 of the 100 .*--force\.\n$/),
+  });
+  expect(await spawnCommand('refresh', env, ['--force']).ended).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('Tables: 40. Changed: 60.'),
+  });
+  await eventually(server.tables).toHaveLength(40);
+});
+
+test('a first load from a week-old file catches up from the feed, without Overpass', async () => {
+  const { env, history, feed, requests, pass, follow, served, truth } = await aMirror({
+    loaded: false,
+    hoursAgo: 8 * 24,
+  });
+  history.addWay(around(SPOT), TABLE);
+  history.addRelation([{ type: 'way', ref: 1, role: 'outer' }], TABLE);
+  history.addNode(SPOT, { changing_table: 'no' });
+  const file = await aFile(gzipSync(toOsmFile(history.view().all())), 'tables.osm.gz');
+  for (let day = 0; day < 7; day++) {
+    history.addNode(SPOT, TABLE);
+    feed.publish();
+    pass(24 * HOUR);
+  }
+  history.remove('node/1');
+
+  const calledFrom = { ...env, INIT_CWD: dirname(file) };
+  const { stdout } = await spawnCommand('refresh', calledFrom, ['--file', basename(file)]).ended;
+  expect(stdout).toContain('Tables: 5. Changed: 5.');
+  await follow();
+  expect(await served()).toEqual(truth());
+  expect(requests.filter(({ url }) => url.startsWith('/api'))).toEqual([]);
+});
+
+test('a file that was saved on Windows gives the same tables', async () => {
+  const { history, refresh, served, truth } = await aMirror({ loaded: false });
+  const file = await aFile(`\uFEFF${toOsmFile(history.view().all()).replaceAll('\n', '\r\n')}`);
+  await refresh({ file });
+  expect(await served()).toEqual(truth());
+});
+
+test('of a file with every version of each object, only the last counts', async () => {
+  const { history, refresh, served, truth } = await aMirror({ elements: [], loaded: false });
+  history.remove(history.addNode(SPOT, TABLE));
+  history.retag(history.addNode(SPOT, TABLE), { changing_table: 'no' });
+  history.retag(history.addNode(SPOT, TABLE), { fee: 'no' });
+  await refresh({ file: await aFile(toOsmFile(history.edits)) });
+  expect(await served()).toEqual(truth());
+});
+
+test.each([
+  ['is cut short', (xml) => aFile(xml.slice(0, -20)), 'It is cut short or not XML'],
+  ['is empty', () => aFile(''), 'It is cut short or not XML'],
+  ['is a diff', () => aFile(toOsmChange([])), 'It begins with <osmChange>, not <osm>'],
+  ['is PBF', () => aFile('', 'planet.osm.pbf'), 'osmium tags-filter'],
+  ['has no versions', (xml) => aFile(xml.replaceAll(' version="1"', '')), 'no valid version'],
+  ['has no tables', (xml) => aFile(xml.replaceAll('yes', 'no')), 'It holds no changing tables'],
+  ['is not there', async () => `${await aFile('')}.gone`, 'no such file'],
+])('a file that %s is refused', async (_, write, reason) => {
+  const { history, refresh, read } = await aMirror({ loaded: false });
+  const file = await write(toOsmFile(history.view().all()));
+  await expect(refresh({ file })).rejects.toThrow(reason);
+  expect(await read()).toBeNull();
+});

@@ -1,0 +1,112 @@
+import { OVERPASS_FAULTS } from '@changing-table/dev/osm/known-faults';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { refreshIfDue } from '../../src/mirror/refresh.ts';
+import { startMirror } from '../../src/mirror/start-mirror.ts';
+import { SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
+import { clientOf, eventually } from '../support/a-server.ts';
+import { spawnCommand } from '../support/spawn-command.ts';
+
+const aMirror = useMirrors();
+const MIRRORS = 'This process now mirrors OpenStreetMap';
+
+function start(mirror) {
+  const running = startMirror(mirror);
+  onTestFinished(running.stop);
+  return running;
+}
+
+test('a first load that fails is tried again, and the log says why', async () => {
+  const { mirror, faults, logged, served, truth } = await aMirror({ loaded: false });
+  faults.inject(...OVERPASS_FAULTS['a timeout remark'], 2);
+  start(mirror);
+  await eventually(served).toEqual(truth());
+  const failures = logged.filter(({ msg }) => msg === 'Cannot refresh the tables');
+  expect(failures).toHaveLength(2);
+  expect(failures[0].reason).toContain('Query timed out');
+});
+
+test.each([
+  ['2026-03-01T12:00:00Z', '2026-03-02T02:42:00Z', false],
+  ['2026-03-01T12:00:00Z', '2026-03-02T02:43:00Z', true],
+  ['2026-03-02T02:43:00.5Z', '2026-03-02T23:59:00Z', false],
+  ['2026-02-20T02:44:00Z', '2026-03-02T15:00:00Z', true],
+])('after a refresh at %s, one is due at %s: %s', async (last, now, isDue) => {
+  vi.setSystemTime(now);
+  onTestFinished(() => void vi.useRealTimers());
+  const { mirror, requests } = await aMirror();
+  await mirror.pool.query('UPDATE mirror SET refreshed_at = $1', [last]);
+  await refreshIfDue(mirror);
+  expect(requests.length > 1).toBe(isDue);
+});
+
+test('edits keep arriving while Overpass is silent, and a stop does not wait for it', async () => {
+  const { mirror, history, faults, requests, served, truth } = await aMirror();
+  await mirror.pool.query(`UPDATE mirror SET refreshed_at = now() - interval '2 days'`);
+  faults.inject(/interpreter/, { hang: 'before' });
+  const running = start(mirror);
+  await eventually(() => requests.filter(({ method }) => method === 'POST')).toHaveLength(2);
+  history.addNode(SPOT, TABLE);
+  await eventually(served).toEqual(truth());
+  await running.stop();
+});
+
+test('the mirror carries on after all its database connections are cut', async () => {
+  const { mirror, history, logged, served, truth } = await aMirror();
+  const turns = () => logged.filter(({ msg }) => msg === MIRRORS);
+  start(mirror);
+  await eventually(turns).toHaveLength(1);
+  await mirror.pool.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND pid <> pg_backend_pid()`);
+
+  await eventually(turns).toHaveLength(2);
+  history.remove('node/1');
+  await eventually(served).toEqual(truth());
+});
+
+test('a restored database starts a new epoch', async () => {
+  const { mirror, read } = await aMirror();
+  const before = await read();
+  await mirror.pool.query(`ALTER TABLE mirror RENAME TO dumped;
+    CREATE TABLE mirror (LIKE dumped INCLUDING ALL);
+    INSERT INTO mirror TABLE dumped; DROP TABLE dumped`);
+  const after = await read(before);
+  expect(after.epoch).not.toBe(before.epoch);
+  expect(after).toMatchObject({ whole: true, refs: before.refs });
+});
+
+test('of two servers one mirrors, and the other takes over when it is killed in mid-diff', async () => {
+  const { env, mirror, history, faults, served, truth } = await aMirror({ hoursAgo: 0 });
+  async function spawnServer() {
+    const { child, printed } = spawnCommand('start', env);
+    const url = () => /"url":"([^"]+)"/.exec(printed.stdout)?.[1];
+    await eventually(url).toBeDefined();
+    const versions = async () =>
+      (await clientOf(url()).tables()).map(({ osmId, version }) => `${osmId}v${version}`);
+    return { child, versions, mirrors: () => printed.stdout.includes(MIRRORS) };
+  }
+
+  const first = await spawnServer();
+  await eventually(first.mirrors).toBe(true);
+  const second = await spawnServer();
+  history.retag('node/1', { fee: 'no' });
+  await eventually(first.versions).toEqual(['1v2', '2v1', '3v1']);
+  await eventually(second.versions).toEqual(['1v2', '2v1', '3v1']);
+  expect(second.mirrors()).toBe(false);
+
+  // So large that its first half is in the database, uncommitted, when the feed goes silent.
+  faults.inject(/osc\.gz/, { hang: 'mid-body' });
+  history.remove('node/2');
+  for (let count = 0; count < 49_996; count++) history.addNode(SPOT);
+  history.addNode(SPOT, TABLE);
+  await eventually(async () => (await mirror.pool.query(WRITING)).rowCount).toBe(1);
+  expect(await second.versions()).toEqual(['1v2', '2v1', '3v1']);
+  first.child.kill('SIGKILL');
+
+  await eventually(second.versions).toEqual(['1v2', '3v1', '50000v1']);
+  expect(second.mirrors()).toBe(true);
+  expect(await served()).toEqual(truth());
+}, 180_000);
+
+const WRITING = `SELECT FROM pg_locks JOIN pg_database ON database = pg_database.oid
+  WHERE datname = current_database() AND relation = 'osm_objects'::regclass
+    AND mode = 'RowExclusiveLock'`;
