@@ -1,6 +1,6 @@
 import type { Point } from '@changing-table/core/geo';
 import type { ComponentType } from 'react';
-import type { NearestSnapshot } from './features/glance/snapshot.ts';
+import type { GlanceSurfaces } from './features/glance/surfaces.ts';
 import type { MapViewProps } from './ui/map-view.ts';
 import type { HoldFocus } from './ui/hold-focus.ts';
 
@@ -121,8 +121,4 @@ export interface SignInBrowser {
   authorise: (url: string) => Promise<string | null>;
   /** The redirect that started this run of the app, if one did. Gives it once. */
   takeLaunchReply: () => Promise<string | null>;
-}
-
-export interface GlanceSurfaces {
-  show: (snapshot: NearestSnapshot) => Promise<void>;
 }

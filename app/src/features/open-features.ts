@@ -1,11 +1,14 @@
 import type { Services, Stop } from '../services.ts';
+import { openAccount } from './account/account.ts';
+import { openAnswers } from './answers/answers.ts';
+import { answersMigrations } from './answers/ledger.ts';
+import { createGlance } from './glance/glance.ts';
 import { createLanguage } from './language/language.ts';
 import { createLocation } from './location/location.ts';
 import { createNearest } from './nearest/nearest.ts';
 import { createRoute } from './route/route.ts';
 import { createServer } from './server/server.ts';
 import { openSettings, settingsMigrations } from './settings/settings.ts';
-import { createStore } from 'zustand/vanilla';
 import { openStorage } from './storage/storage.ts';
 import { tablesMigrations } from './tables/schema.ts';
 import { openTables } from './tables/tables.ts';
@@ -15,25 +18,45 @@ export type Features = Awaited<ReturnType<typeof openFeatures>>;
 /** Opens what is stored. Nothing is requested, watched or sent before `start`. */
 export async function openFeatures(services: Services) {
   const storage = await openStorage(services, {
-    user: { settings: settingsMigrations },
+    user: { settings: settingsMigrations, answers: answersMigrations },
     downloads: { tables: tablesMigrations },
   });
   const settings = await openSettings(storage.user);
   const language = createLanguage(services, settings);
   const location = createLocation(services);
   const route = createRoute(services, settings);
+  const account = openAccount(services);
+  const answers = await openAnswers(services, storage.user, account);
   const tables = await openTables({
     ...services,
     storage,
     server: createServer(services),
-    overlay: createStore(() => ({ overlay: new Map(), moved: new Map() })),
+    overlay: answers.store,
   });
   const nearest = createNearest({ ...services, tables, settings, location });
+  const glance =
+    services.glance &&
+    createGlance(services.glance, { ...services, settings, language, location, tables, nearest });
 
   function start(): Stop {
-    const stops = [storage, language, location, tables, nearest].map((feature) => feature.start());
+    const stops = [storage, language, location, account, answers, tables, nearest, glance].flatMap(
+      (feature) => feature?.start() ?? [],
+    );
     return () => stops.forEach((stop) => stop());
   }
 
-  return { services, storage, settings, language, location, route, tables, nearest, start };
+  return {
+    services,
+    storage,
+    settings,
+    language,
+    location,
+    route,
+    account,
+    answers,
+    tables,
+    nearest,
+    glance,
+    start,
+  };
 }

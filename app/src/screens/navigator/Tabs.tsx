@@ -75,5 +75,5 @@ function Scene({ name, children }: { name: string; children: ReactNode }) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  label: { fontSize: 12, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 12, fontWeight: '600' },
 });
