@@ -27,6 +27,11 @@ export function fitsACity(box: Box): boolean {
   );
 }
 
+export function middleOf(box: Box): Point {
+  const [south, west, north] = box;
+  return { lat: (south + north) / 2, lon: wrapLon(west + widthOf(box) / 2) };
+}
+
 function widthOf([, west, , east]: Box): number {
   return west <= east ? east - west : east - west + 360;
 }

@@ -38,10 +38,24 @@ export function positionsOf(path: StreetLine['path']): Position[] {
   return positions;
 }
 
+/** In the path's own steps. */
+export function boundsOf(path: StreetLine['path']) {
+  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let index = 0, lon = 0, lat = 0; index < path.length; index += 2) {
+    lon += path[index] ?? 0;
+    lat += path[index + 1] ?? 0;
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+    west = Math.min(west, lon);
+    east = Math.max(east, lon);
+  }
+  return { south, west, height: north - south, width: east - west };
+}
+
 /** The room that the lines take on a device. They travel compressed, in far less. */
 export function storedBytesOf(lines: StreetLine[]): number {
   // A name is kept for drawing, and again for searching.
   const bytesOf = ({ name, path }: StreetLine) =>
-    ROW_BYTES + path.join().length + 3 * (name?.length ?? 0);
+    ROW_BYTES + path.join().length + 2 * (name?.length ?? 0);
   return lines.reduce((sum, line) => sum + bytesOf(line), 0);
 }
