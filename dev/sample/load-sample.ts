@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { generateTables, STEADY_CITY } from './generate-tables.ts';
+import { generateSample } from './generated-sample.ts';
 import { readRealSample } from './real-sample.ts';
 import type { Sample } from './sample.ts';
 
@@ -10,11 +10,5 @@ const BESIDE_REPOSITORY = fileURLToPath(new URL('../../../shared/data', import.m
 /** `source` is a folder of real data, or the word `generated`. */
 export async function loadSample(source = process.env.SAMPLE_DATA): Promise<Sample> {
   source ||= existsSync(BESIDE_REPOSITORY) ? BESIDE_REPOSITORY : 'generated';
-  if (source !== 'generated') return readRealSample(resolve(source));
-  return {
-    elements: generateTables(3000, 1),
-    basemap: undefined,
-    addresses: [],
-    home: STEADY_CITY,
-  };
+  return source === 'generated' ? generateSample() : readRealSample(resolve(source));
 }

@@ -11,7 +11,8 @@ export const STEMS = words(`
   Sperber Stern Storchen Tannen Teich Töpfer Tulpen Turm Ulmen Veilchen Wald Weber Weiden Wiesen
   Winzer Ziegel`);
 
-export const STREET_ENDINGS = ['straße', 'weg', 'gasse', 'allee', 'steig', 'zeile'];
+/** The commonest first. */
+export const STREET_ENDINGS = words('straße gasse weg allee steig zeile damm pfad');
 const HOUSE_ENDINGS = words('hof eck haus garten blick stube tor platz winkel laube insel brücke');
 
 export function streetName(random: Random): string {
