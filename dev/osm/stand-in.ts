@@ -2,11 +2,15 @@ import type { OsmElement } from '@changing-table/core/osm';
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
 import Fastify from 'fastify';
+import { createChangesets } from './editing/changesets.ts';
+import { editingApi } from './editing/routes.ts';
 import { applyFaults, createFaults } from './faults.ts';
 import { createFeed, serveFeed } from './feed.ts';
 import { createHistory } from './history.ts';
 import { serveOverpass } from './overpass.ts';
 import { serveReads } from './reads.ts';
+import { createAccounts } from './sign-in/accounts.ts';
+import { serveSignIn } from './sign-in/oauth.ts';
 
 export interface StandInOptions {
   elements: OsmElement[];
@@ -32,6 +36,8 @@ export async function startStandIn(options: StandInOptions) {
   const history = createHistory(elements, now);
   const faults = createFaults();
   const feed = createFeed(history, faults);
+  const accounts = createAccounts();
+  const changesets = createChangesets(history);
   const requests: SeenRequest[] = [];
 
   function createOrigin() {
@@ -57,6 +63,8 @@ export async function startStandIn(options: StandInOptions) {
   await app.register(formbody);
   serveOverpass(app, history, faults);
   serveReads(app, history, faults);
+  serveSignIn(app, accounts, history.now);
+  await app.register(editingApi, { prefix: '/api/0.6', history, faults, accounts, changesets });
   const url = await app.listen({ host, port });
 
   return {
@@ -70,6 +78,8 @@ export async function startStandIn(options: StandInOptions) {
     history,
     feed,
     faults,
+    accounts,
+    changesets,
     requests,
     stop: async () => {
       await Promise.all([app.close(), fileStore.close()]);
