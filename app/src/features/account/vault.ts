@@ -8,11 +8,11 @@ export interface User {
   displayName: string;
 }
 
-/** What the user set out to do when they were asked to sign in. */
-export type Intent =
-  | { to: 'room' | 'wheelchair' | 'changed'; ref: TableRef }
-  | { to: 'add'; at: Point }
-  | { to: 'mine' | 'settings' };
+export type Contribution =
+  { to: 'room' | 'wheelchair' | 'changed'; ref: TableRef } | { to: 'add'; at: Point };
+
+/** What the user set out to do when they were asked to sign in, or else where they were. */
+export type Intent = Contribution | { to: 'mine' } | { to: 'settings' };
 
 /** One secret, so that no tab ever pairs one user's id with another's token. */
 export interface Session {

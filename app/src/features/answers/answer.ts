@@ -55,6 +55,11 @@ export function isPending({ progress }: Answer): boolean {
   return progress.state === 'queued' || progress.state === 'sending';
 }
 
+/** Whether it has stopped short of being sent, for a reason that the user should hear. */
+export function needsAttention({ progress }: Answer): boolean {
+  return progress.state === 'conflict' || progress.state === 'failed' || 'lookalikes' in progress;
+}
+
 export function sameObject({ target: one }: Answer, { target: other }: Answer): boolean {
   return one.osmId === other.osmId && one.osmType === other.osmType;
 }

@@ -5,7 +5,7 @@ import { byId, QUEUED } from './queue.ts';
 
 export type Stamp = () => Pick<Answer, 'id' | 'createdAt'>;
 
-function mayBeWritten({ progress }: Answer): boolean {
+export function mayBeWritten({ progress }: Answer): boolean {
   return progress.state === 'sending' || progress.state === 'sent';
 }
 
