@@ -1,0 +1,8 @@
+// The names that TypeScript, the config plugins, Swift and Kotlin must agree on.
+
+export const appGroupOf = (appId: string) => `group.${appId}`;
+
+export const SNAPSHOT_KEY = 'nearestSnapshot';
+export const TAP_KEY = 'controlTappedAt';
+
+export const ANDROID_WIDGET = 'Nearest';
