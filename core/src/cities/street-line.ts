@@ -8,7 +8,7 @@ export type StreetKind = (typeof STREET_KINDS)[number];
 export const MAX_NAME_LENGTH = 255;
 
 /** What SQLite spends on a line's key and box. */
-const ROW_BYTES = 38;
+const ROW_BYTES = 48;
 
 export type Position = [lon: number, lat: number];
 

@@ -15,24 +15,26 @@ export function joinStrokes(strokes: Stroke[]): Stroke[] {
   }
 
   const loose = new Set(strokes);
-  function extend({ kind, name }: Stroke, points: Stroke['points']): Stroke['points'] {
+  function extend({ kind, name, hasBridge, points }: Stroke): Stroke {
     const continues = (next: Stroke) => loose.has(next) && next.kind === kind && next.name === name;
     for (;;) {
       const end = endOf(points);
       const next = endingAt.get(end)?.find(continues);
-      if (!next) return points;
+      if (!next) return { kind, name, hasBridge, points };
       loose.delete(next);
-      const onward = startOf(next.points) === end ? next.points : next.points.toReversed();
-      points = points.concat(onward.slice(1));
+      hasBridge ||= next.hasBridge;
+      points = points.concat(
+        (startOf(next.points) === end ? next : reversed(next)).points.slice(1),
+      );
     }
   }
 
-  return strokes.flatMap((stroke) => {
-    if (!loose.delete(stroke)) return [];
-    return { ...stroke, points: extend(stroke, extend(stroke, stroke.points).toReversed()) };
-  });
+  return strokes.flatMap((stroke) =>
+    loose.delete(stroke) ? extend(reversed(extend(stroke))) : [],
+  );
 }
 
+const reversed = (stroke: Stroke) => ({ ...stroke, points: stroke.points.toReversed() });
 const startOf = (points: Stroke['points']) => spotOf(points[0]);
 const endOf = (points: Stroke['points']) => spotOf(points.at(-1));
 

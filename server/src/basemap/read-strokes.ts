@@ -12,6 +12,7 @@ export const CELL_UNITS = 16_384;
 export interface Stroke {
   kind: StreetKind;
   name: string | null;
+  hasBridge: boolean;
   points: [x: number, y: number][];
 }
 
@@ -47,7 +48,7 @@ export function readStrokes(bytes: Uint8Array, tile: Tile, parts: Tile[]): Strok
     const layer = layers[layerName];
     for (let index = 0; layer && index < layer.length; index++) {
       const feature = layer.feature(index);
-      const { class: group, subclass } = feature.properties;
+      const { class: group, subclass, brunnel } = feature.properties;
       const kind = kinds.get(subclass === 'pedestrian' ? subclass : group);
       if (!kind || isOutOfSight(feature)) continue;
 
@@ -56,7 +57,7 @@ export function readStrokes(bytes: Uint8Array, tile: Tile, parts: Tile[]): Strok
       for (const line of feature.loadGeometry()) {
         const whole = line.map(({ x, y }): [number, number] => [left + x * scale, top + y * scale]);
         for (const points of squares.flatMap((square) => clipPolyline(whole, square))) {
-          strokes.push({ kind, name, points });
+          strokes.push({ kind, name, hasBridge: brunnel === 'bridge', points });
         }
       }
     }

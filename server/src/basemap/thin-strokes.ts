@@ -15,14 +15,18 @@ export function thinStrokes(strokes: Stroke[], metresPerUnit: number): Stroke[] 
 
   return strokes
     .toSorted((a, b) => turnOf(a) - turnOf(b))
-    .filter(({ kind, name, points }) => {
+    .filter(({ kind, name, hasBridge, points }) => {
       const patches = patchesAlong(points, PATCH_M / metresPerUnit);
       if (kind === 'water') return patches.length * PATCH_M >= 2 * WORTH_A_LINE_M;
 
       const fresh = patches.filter((patch) => !covered.has(patch)).length;
-      const isRoad = kind !== 'path' && (name !== null || fresh > patches.length / 2);
-      const hasNewName = name !== null && !names.has(name);
-      if (!isRoad && !hasNewName && fresh * PATCH_M < WORTH_A_LINE_M) return false;
+      const isRoad = kind !== 'path';
+      const isKept =
+        (name !== null && (isRoad || !names.has(name))) ||
+        (isRoad && fresh > patches.length / 2) ||
+        (hasBridge && fresh > 0) ||
+        fresh * PATCH_M >= WORTH_A_LINE_M;
+      if (!isKept) return false;
 
       if (name) names.add(name);
       for (const patch of patches) for (const beside of AROUND) covered.add(patch + beside);

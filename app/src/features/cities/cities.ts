@@ -78,6 +78,7 @@ export async function openCities(dependencies: Dependencies) {
       await choose(user, city, tables.now());
       await reload();
       if (listed(city.id)) await exclusively(TOPIC, () => fetchCopy(city, attempt));
+      void tidy().catch(tryAgainLater);
     } catch (error) {
       if (control.signal.aborted) return;
       if (!listed(city.id)) throw error;
