@@ -1,8 +1,10 @@
+import { basemapRoutes } from './basemap/routes.ts';
 import { openDatabase } from './database/open-database.ts';
 import { closeApi, createApi } from './http/create-api.ts';
 import { webApp } from './http/web-app.ts';
 import { createLog } from './log.ts';
 import { startMirror } from './mirror/start-mirror.ts';
+import { searchRoutes } from './search/routes.ts';
 import type { Settings } from './settings.ts';
 import { healthRoute } from './tables/health.ts';
 import { startLiveCatalogue } from './tables/live-catalogue.ts';
@@ -31,6 +33,8 @@ export async function startServer(
   try {
     await api.register(tableRoutes, { live });
     await api.register(healthRoute, { live });
+    await api.register(searchRoutes, { pool, settings, log });
+    await api.register(basemapRoutes, { basemap: settings.basemap, log });
     await api.register(webApp, { folder: settings.webApp });
     const url = await api.listen({ host: settings.host, port: settings.port });
     log.info({ url }, 'Listening');
