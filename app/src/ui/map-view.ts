@@ -36,6 +36,8 @@ export interface MapViewProps {
   user: (Point & { accuracyM: number | null }) | null;
   /** A point that the user chose. With `onDrag` it can be dragged. */
   flag?: Point & { label: string; onDrag?: (point: Point) => void };
+  /** Points along the bottom edge that cards cover. The map keeps its maker's credit above them. */
+  coveredBottom?: number;
   /** Drawn over the blank grid and under the markers. */
   streets?: Streets;
   /** Called once the map knows its size, without waiting for tiles, and after each move. */

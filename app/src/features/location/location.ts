@@ -49,16 +49,20 @@ export function createLocation({ location, lifecycle }: Pick<Services, 'location
     follow((await ask()) === 'granted' ? 'granted' : 'denied');
   }
 
+  /** A yes "for this time only" lapses and is asked for again. A no is left in peace. */
+  async function askUnlessRefused() {
+    const permission = await location.permission();
+    const mayAsk = permission === 'unasked' && store.getState().permission !== 'denied';
+    return mayAsk ? location.request() : permission;
+  }
+
   function recheck() {
-    if (store.getState().permission !== 'unasked') void check(location.permission);
+    if (store.getState().permission !== 'unasked') void check(askUnlessRefused);
   }
 
   function start(): Stop {
     started = true;
-    void check(async () => {
-      const permission = await location.permission();
-      return permission === 'unasked' ? location.request() : permission;
-    });
+    void check(askUnlessRefused);
     const stopListening = lifecycle.onChange((inFront) => (inFront ? recheck() : pause()));
     const timer = setInterval(() => {
       const silentFor = Date.now() - (store.getState().fix?.takenAt ?? 0);

@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import type { Viewport } from '../../ui/map-view.ts';
 import { READABLE_WIDTH } from '../../ui/theme.ts';
+import { useContribute } from '../answer/use-contribute.ts';
 import { FilterChips } from '../filters/FilterChips.tsx';
 import { ViewToggle } from '../filters/ViewToggle.tsx';
 import { useFeatures } from '../frame/features.ts';
@@ -25,12 +26,15 @@ interface Props {
   viewport: Viewport | null;
   hidden: boolean;
   onLocate: () => void;
+  /** Says how much of the map's bottom edge is covered. */
+  onCover: (points: number) => void;
 }
 
 /** Everything that floats over the map. Touches between its parts reach the map. */
-export function MapControls({ viewport, hidden, onLocate }: Props) {
+export function MapControls({ viewport, hidden, onLocate, onCover }: Props) {
   const insets = useSafeAreaInsets();
   const location = useStore(useFeatures().location.store);
+  const contribute = useContribute();
   const enableLocation = useEnableLocation();
   const { fix, picked, permission } = location;
 
@@ -39,17 +43,25 @@ export function MapControls({ viewport, hidden, onLocate }: Props) {
     onLocate();
   }
 
+  function addPlace() {
+    const at = fix && (!viewport || boxHolds(viewport.box, fix)) ? fix : viewport;
+    if (at) contribute({ to: 'add', at: { lat: at.lat, lon: at.lon } });
+  }
+
   const safe = { top: insets.top, left: insets.left, right: insets.right };
   return (
     <View style={[styles.controls, safe, hidden && styles.hidden]}>
       <View style={styles.stack}>
         <View style={styles.line}>
           <ViewToggle overMap />
-          <></>
+          <Button variant="floating" icon={Plus} label={i18n.t('Add a place')} onPress={addPlace} />
         </View>
         <FilterChips overMap />
       </View>
-      <View style={[styles.stack, styles.bottom]}>
+      <View
+        style={[styles.stack, styles.bottom]}
+        onLayout={({ nativeEvent }) => onCover(nativeEvent.layout.height)}
+      >
         <View style={styles.line}>
           <MapCredit />
           <IconButton

@@ -1,14 +1,15 @@
 import { refOf, type TableRef } from '@changing-table/core/osm';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
+import { useContribute } from '../answer/use-contribute.ts';
 import { useFeatures } from '../frame/features.ts';
 import { useStack, type TabRoutes } from '../frame/routes.ts';
 import { useSetting } from '../frame/use-setting.ts';
 import { useTable } from '../frame/use-table.ts';
 import { SHARE_OVER_MAP } from '../table/TableSheet.tsx';
-import { cameraBelow, cameraFor, DOOR_ZOOM } from './cameras.ts';
+import { cameraBelow, cameraFor, DOOR_ZOOM, STREET_ZOOM } from './cameras.ts';
 import { MapControls } from './MapControls.tsx';
 import { markersOf } from './markers.ts';
 import { useCamera } from './use-camera.ts';
@@ -23,11 +24,13 @@ interface Props {
 export function MapScreen({ route, openRef }: Props) {
   const { services, location } = useFeatures();
   const stack = useStack();
+  const contribute = useContribute();
   const window = useWindowDimensions();
   const [view] = useSetting('view');
   const { fix, picked } = useStore(location.store);
   const { camera, viewport, moveTo, moveToUser, onViewportChange } = useCamera();
 
+  const [coveredBottom, setCoveredBottom] = useState(0);
   const pins = usePins(viewport);
   const lookup = useTable(openRef);
   const open = openRef && lookup?.status === 'found' ? lookup.table : null;
@@ -38,7 +41,8 @@ export function MapScreen({ route, openRef }: Props) {
 
   const shownRef = open && refOf(open);
   const showOpenAboveSheet = useEffectEvent(() => {
-    const zoom = viewport && pins.some(({ key }) => key === shownRef) ? viewport.zoom : DOOR_ZOOM;
+    const hasPin = shownRef && pins.some(({ key }) => key.split(',').includes(shownRef));
+    const zoom = viewport && hasPin ? Math.max(viewport.zoom, STREET_ZOOM) : DOOR_ZOOM;
     if (open) moveTo(cameraBelow(open, (window.height * SHARE_OVER_MAP) / 2.6, zoom));
   });
   useEffect(() => showOpenAboveSheet(), [shownRef]);
@@ -53,16 +57,23 @@ export function MapScreen({ route, openRef }: Props) {
   // The controls come first, so that a keyboard or screen reader need not pass every pin.
   return (
     <View style={styles.screen}>
-      <MapControls viewport={viewport} hidden={open !== null} onLocate={moveToUser} />
+      <MapControls
+        viewport={viewport}
+        hidden={open !== null}
+        onLocate={moveToUser}
+        onCover={setCoveredBottom}
+      />
       <services.MapView
         label={i18n.t('Map of changing tables')}
         camera={camera}
         markers={markersOf(pins, view, open)}
         user={fix}
+        coveredBottom={coveredBottom}
         flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : undefined}
         onViewportChange={onViewportChange}
         onMarkerPress={openPin}
         onPress={fix ? undefined : (point) => location.pick({ ...point, label: null })}
+        onLongPress={(at) => contribute({ to: 'add', at })}
       />
     </View>
   );

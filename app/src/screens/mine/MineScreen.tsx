@@ -3,6 +3,7 @@ import { i18n } from '../../features/language/i18n.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { useStack } from '../frame/routes.ts';
+import { AnswersSection } from './answers/AnswersSection.tsx';
 
 export function MineScreen() {
   const stack = useStack();
@@ -16,7 +17,7 @@ export function MineScreen() {
   );
   return (
     <Page title={i18n.t('Mine')} accessory={settings}>
-      {null}
+      <AnswersSection />
     </Page>
   );
 }

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -8,6 +13,7 @@ import { useStore } from 'zustand';
 import { useTheme } from '../../ui/theme.ts';
 import { CreditsPage } from '../about/CreditsPage.tsx';
 import { PrivacyPage } from '../about/PrivacyPage.tsx';
+import { answerPages, answerSheets } from '../answer/routes.ts';
 import { useFeatures } from '../frame/features.ts';
 import type { Routes } from '../frame/routes.ts';
 import { RoutePickerSheet } from '../route/RoutePickerSheet.tsx';
@@ -18,13 +24,20 @@ import { pathOfState, stateOfPath, TAB_PATHS } from './paths.ts';
 import { Tabs } from './Tabs.tsx';
 import { useDataToasts } from './use-data-toasts.ts';
 
-const PAGES = { Tabs, Privacy: PrivacyPage, Credits: CreditsPage, ...settingsPages };
+const PAGES = {
+  Tabs,
+  Privacy: PrivacyPage,
+  Credits: CreditsPage,
+  ...settingsPages,
+  ...answerPages,
+};
 
 const SHEETS = {
   Table: TableSheet,
   SameSpot: SameSpotSheet,
   RoutePicker: RoutePickerSheet,
   ...settingsSheets,
+  ...answerSheets,
 };
 
 /** A sheet slides in by itself, over a route that hides nothing. */
@@ -33,6 +46,15 @@ const AS_SHEET: NativeStackNavigationOptions = {
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
 };
+
+/** Left to itself, iOS shows a page that lies over a sheet as a card, which a swipe throws away. */
+function asPage({ routes }: NavigationState, key: string): NativeStackNavigationOptions {
+  const below = routes.slice(
+    0,
+    routes.findIndex((route) => route.key === key),
+  );
+  return below.some(({ name }) => name in SHEETS) ? { presentation: 'fullScreenModal' } : {};
+}
 
 const Stack = createNativeStackNavigator();
 
@@ -68,7 +90,11 @@ export function Navigator() {
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {screensOf(PAGES)}
+        <Stack.Group
+          screenOptions={({ navigation, route }) => asPage(navigation.getState(), route.key)}
+        >
+          {screensOf(PAGES)}
+        </Stack.Group>
         <Stack.Group screenOptions={AS_SHEET}>{screensOf(SHEETS)}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { i18n } from '../../features/language/i18n.ts';
 import { Icon, type Glyph } from '../../ui/Icon.tsx';
 import { useTheme } from '../../ui/theme.ts';
+import { Contributions } from '../answer/Contributions.tsx';
 import { activeTabOf, openTableOf } from '../frame/navigation-state.ts';
 import type { TabRoutes } from '../frame/routes.ts';
 import { MapScreen } from '../map/MapScreen.tsx';
@@ -32,34 +33,39 @@ export function Tabs() {
   ];
 
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: theme.muted,
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-      }}
-    >
-      {tabs.map(([name, title, glyph, Screen]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarIcon: ({ focused }) => (
-              <Icon glyph={glyph} size={22} colour={focused ? 'action' : 'muted'} />
-            ),
-          }}
-        >
-          {({ route }) => (
-            <Scene name={name}>
-              <Screen route={route} openRef={openRef} />
-            </Scene>
-          )}
-        </Tab.Screen>
-      ))}
-    </Tab.Navigator>
+    <>
+      <Contributions />
+      <Tab.Navigator
+        // A detached map on Android comes back with its old markers under the new ones.
+        detachInactiveScreens={false}
+        backBehavior="history"
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: theme.muted,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        }}
+      >
+        {tabs.map(([name, title, glyph, Screen]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarIcon: ({ focused }) => (
+                <Icon glyph={glyph} size={22} colour={focused ? 'action' : 'muted'} />
+              ),
+            }}
+          >
+            {({ route }) => (
+              <Scene name={name}>
+                <Screen route={route} openRef={openRef} />
+              </Scene>
+            )}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }
 

@@ -9,6 +9,8 @@ import { ViewToggle } from '../filters/ViewToggle.tsx';
 import { PageScreen } from '../frame/PageScreen.tsx';
 import { useStack } from '../frame/routes.ts';
 import { useSetting } from '../frame/use-setting.ts';
+import { BackgroundRefreshSection } from '../glance/BackgroundRefreshSection.tsx';
+import { AccountSection } from '../sign-in/AccountSection.tsx';
 import { languageOptions, useNavAppOptions } from './options.ts';
 
 export function SettingsPage() {
@@ -41,6 +43,8 @@ export function SettingsPage() {
           />
         </List>
       </Section>
+      <AccountSection />
+      <BackgroundRefreshSection />
       <Section title={i18n.t('Language and units')}>
         <List>
           <Row

@@ -14,12 +14,14 @@ import { feeText, lockNote } from '../../features/language/visit.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Divided } from '../../ui/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useContribute } from '../answer/use-contribute.ts';
 import { useSetting } from '../frame/use-setting.ts';
 import { Fact } from './Fact.tsx';
 import { HoursFact } from './HoursFact.tsx';
 
 export function Facts({ table }: { table: Table }) {
   const [hasCentralKey] = useSetting('hasCentralKey');
+  const contribute = useContribute();
   const ref = refOf(table);
   const lock = lockNote(table.lock, isLocked(table, hasCentralKey));
   const whichKey = table.lock === 'centralKey' ? i18n.t('Euro or RADAR key') : null;
@@ -32,7 +34,11 @@ export function Facts({ table }: { table: Table }) {
       {table.fee !== null && <Fact icon={Coins} text={feeText(table.fee)} />}
       {table.makeshift && <Fact icon={Info} text={i18n.t('Makeshift surface')} />}
       <Fact icon={Accessibility} {...wheelchairLines(table)}>
-        <></>
+        <Button
+          variant="link"
+          label={i18n.t('Answer wheelchair')}
+          onPress={() => contribute({ to: 'wheelchair', ref })}
+        />
       </Fact>
       <Fact icon={Blocks} text={i18n.t('Play corner')}>
         <Presence present={table.playCorner} recorded={table.playCornerRecorded} />
@@ -41,7 +47,11 @@ export function Facts({ table }: { table: Table }) {
         <Presence present={table.highChair} recorded={table.highChairRecorded} />
       </Fact>
       <Fact text={i18n.t('Last edited {day}', { day: dayText(table.editedAt) })}>
-        <></>
+        <Button
+          variant="link"
+          label={i18n.t('Something changed?')}
+          onPress={() => contribute({ to: 'changed', ref })}
+        />
       </Fact>
     </Divided>
   );

@@ -10,11 +10,13 @@ import { Disc } from '../../ui/Pin.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, useTheme } from '../../ui/theme.ts';
+import { useContribute } from '../answer/use-contribute.ts';
 import { useSetting } from '../frame/use-setting.ts';
 
 export function RoomPanel({ table }: { table: ShownTable }) {
   const theme = useTheme();
   const [view] = useSetting('view');
+  const contribute = useContribute();
   const colour = colourOf(table.room, view);
 
   const remarks = [
@@ -25,7 +27,12 @@ export function RoomPanel({ table }: { table: ShownTable }) {
 
   const action =
     colour === 'grey' || table.roomInferred ? (
-      <></>
+      <Button
+        small
+        variant="tinted"
+        label={i18n.t('Answer room')}
+        onPress={() => contribute({ to: 'room', ref: refOf(table) })}
+      />
     ) : (
       table.pending && <Badge label={i18n.t('Pending')} />
     );
