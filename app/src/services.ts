@@ -17,6 +17,8 @@ export interface Services {
   randomBytes: (count: number) => Uint8Array;
   network: Network;
   lifecycle: Lifecycle;
+  /** Until stopped, the browser asks before it closes or reloads the page. */
+  warnBeforeClosing: () => Stop;
   location: Locator;
   locale: () => { languageTags: string[]; usesMetric: boolean };
   links: Links;

@@ -8,19 +8,20 @@ import { Touchable } from './Touchable.tsx';
 interface Props {
   label: string;
   icon?: Glyph;
+  role?: 'checkbox' | 'radio';
   checked: boolean;
   onPress: () => void;
   onLongPress?: () => void;
   overMap?: boolean;
 }
 
-export function Chip({ label, icon, checked, overMap, ...handlers }: Props) {
+export function Chip({ label, icon, role = 'checkbox', checked, overMap, ...handlers }: Props) {
   const theme = useTheme();
   const ink = checked ? 'onAction' : 'text';
   const glyph = checked ? Check : icon;
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={checked}
       {...handlers}
       style={[
