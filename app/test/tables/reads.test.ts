@@ -1,5 +1,6 @@
 import { boxAround } from '@changing-table/core/geo';
 import { expect, test } from 'vitest';
+import { rowOf } from '../../src/features/tables/rows.ts';
 import { HOME, MENS, openFinding, openWithWorld, tableAt } from '../support/open-finding.ts';
 import { noConnection, tableSource } from '../support/table-source.ts';
 
@@ -76,4 +77,11 @@ test('tables are found by name or street however it is typed, the best match fir
   expect(await find('mueller', 1)).toEqual([2]);
   expect(await find('sendlingerstrasse')).toEqual([3]);
   expect(await find("%' --")).toEqual([]);
+});
+
+test('rows keep the layout that installed apps hold, until a migration empties them', () => {
+  const table = tableAt(100, { ...MENS, name: 'Zoo', wheelchair: 'limited', highchair: 'yes' });
+  expect(rowOf({ ...table, osmType: 'way', lat: 52.52 }).join(' ')).toMatchInlineSnapshot(
+    `"401 72106610 44017396 52.52 13.405 male 9 zoo ["way",100,52.52,13.405,1,"2026-05-01T00:00:00Z","Zoo","amenity=toilets",null,null,"male",["male_toilet"],null,false,false,"limited","limited",false,false,true,true,null,null,false,null,{"changing_table":"yes","changing_table:location":"male_toilet","wheelchair":"limited"}]"`,
+  );
 });

@@ -1,6 +1,6 @@
-import OpeningHours, { type nominatim_object } from 'opening_hours';
 import { wrapLon, type Point } from '../geo.ts';
 import type { Table } from '../table.ts';
+import { rulesOf } from './rules.ts';
 import {
   DAY_MS,
   deviceDateOf,
@@ -61,14 +61,12 @@ function judgeIn(region: string, venue: Venue, now: number): Opening {
 
   // The sun has to move with the clock, or `sunset` would fall at the device's time of day.
   const lon = wrapLon(venue.lon - ((date.getTime() - now) / DAY_MS) * 360);
-  const address = { country_code: country, state: region };
-  // Its types ask for numbers, but it ignores a position that is not text.
-  const place = { lat: `${venue.lat}`, lon: `${lon}`, address } as unknown as nominatim_object;
-  const rules = new OpeningHours(text, place);
+  const rules = rulesOf(text, { lat: venue.lat, lon, country, region });
+  if (!rules) return { state: 'unknown' };
 
-  const cursor = rules.getIterator(date);
+  const cursor = rules.schedule.getIterator(date);
   const state = cursor.getUnknown() ? 'unknown' : cursor.getState() ? 'open' : 'closed';
-  if (state === 'unknown' || (state === 'open' && lacksTimes(rules))) return { state: 'unknown' };
+  if (state === 'unknown' || (state === 'open' && rules.lacksTimes)) return { state: 'unknown' };
 
   // It also stops where only its comment changes, such as the name of a holiday.
   const before = cursor.getStateString();
@@ -81,9 +79,4 @@ function judgeIn(region: string, venue: Venue, now: number): Opening {
   const then = deviceWallTime(cursor.getDate());
   const daysAhead = Math.floor(then / DAY_MS) - Math.floor(wall / DAY_MS);
   return { state, change: { at: nextInstantOf(then, timeZone, now), timeZone, daysAhead } };
-}
-
-/** `Apr-Oct` says that a place is closed in winter, not that it is open on a summer's night. */
-function lacksTimes(rules: OpeningHours): boolean {
-  return rules.getStructuredWarnings().some(({ type }) => type === 'vague');
 }

@@ -6,7 +6,8 @@ import type { Outage } from './outage.ts';
 import type { TablesStore } from './state.ts';
 import type { Sync } from './sync.ts';
 
-const POLL_MS = 60_000;
+/** The mirror and a CDN may add half a minute, and an edit should show within 90 s. */
+const POLL_MS = 50_000;
 const AREA_FRESH_MS = 10 * 60_000;
 
 /** These do not pass by themselves, and each try may cost a download of the world. */

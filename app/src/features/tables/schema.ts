@@ -4,8 +4,9 @@ export const tablesMigrations: Migrations = [
   [
     // `area` is set on rows that stand in until the world has arrived.
     `CREATE TABLE tables (
-      id INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, amenities INTEGER NOT NULL,
-      area TEXT, search_key TEXT, record TEXT NOT NULL)`,
+      id INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL,
+      lat REAL NOT NULL, lon REAL NOT NULL, room TEXT NOT NULL, amenities INTEGER NOT NULL,
+      search_key TEXT, record TEXT NOT NULL, area TEXT)`,
     'CREATE INDEX tables_by_search_key ON tables (search_key) WHERE search_key IS NOT NULL',
     `CREATE VIRTUAL TABLE table_index
       USING rtree_i32(id, x, max_x, y, max_y, +lat, +lon, +room, +amenities)`,
@@ -17,9 +18,13 @@ export const tablesMigrations: Migrations = [
       PRIMARY KEY (shift, x, y, amenities)) WITHOUT ROWID`,
     'CREATE VIEW table_grids (shift) AS VALUES (16), (18), (20)',
 
+    // A row of the world replaces any that differs. A row of an area replaces none.
+    `CREATE TRIGGER table_offered BEFORE INSERT ON tables WHEN new.area IS NULL BEGIN
+      DELETE FROM tables WHERE id = new.id AND (area IS NOT NULL OR record <> new.record);
+    END`,
     `CREATE TRIGGER table_added AFTER INSERT ON tables BEGIN
-      INSERT INTO table_index VALUES (new.id, new.x, new.x, new.y, new.y,
-        new.record ->> 'lat', new.record ->> 'lon', new.record ->> 'room', new.amenities);
+      INSERT INTO table_index
+        VALUES (new.id, new.x, new.x, new.y, new.y, new.lat, new.lon, new.room, new.amenities);
       INSERT INTO table_totals
         SELECT shift, new.x >> shift << shift, new.y >> shift << shift, new.amenities,
           1, new.x, new.y, new.id

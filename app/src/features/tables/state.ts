@@ -18,6 +18,15 @@ export interface TablesState {
   clockErrorMs: number;
 }
 
+export const NOTHING_STORED: TablesState = {
+  revision: 0,
+  asOf: null,
+  areas: new Map(),
+  outage: null,
+  checkedAt: null,
+  clockErrorMs: 0,
+};
+
 export type TablesStore = StoreApi<TablesState>;
 
 export type Availability = 'ready' | 'loading' | 'unavailable';

@@ -4,7 +4,7 @@ import { tableSchema, type Room } from '@changing-table/core/table';
 import type { Database, SqlValue } from '../../services.ts';
 import { RECTANGLES, rectanglesOf } from './grid.ts';
 import type { ShownTable } from './overlay.ts';
-import { amenitiesMask } from './rows.ts';
+import { amenitiesMask, tableOf } from './rows.ts';
 
 export interface Position extends Point {
   id: number;
@@ -61,9 +61,7 @@ async function storedWhere(database: Database, condition: string, params: SqlVal
     `SELECT json(record) AS record FROM tables WHERE ${condition}`,
     params,
   );
-  return rows.map(({ record }): ShownTable =>
-    Object.assign(JSON.parse(record), { pending: false }),
-  );
+  return rows.map(({ record }) => tableOf(record));
 }
 
 /** Where the stored copy of the world stands, if there is one. */

@@ -7,7 +7,7 @@ import type { Storage } from '../storage/storage.ts';
 import type { AnswersState } from './overlay.ts';
 import { createReads } from './reads.ts';
 import { startSchedule, type Schedule } from './schedule.ts';
-import { nowOf, type TablesState } from './state.ts';
+import { NOTHING_STORED, nowOf, type TablesState } from './state.ts';
 import { createSync, TOPIC } from './sync.ts';
 
 /** From further out, one area would be a misleading speck on an empty map. */
@@ -26,14 +26,7 @@ export type TablesFeature = Awaited<ReturnType<typeof openTables>>;
 export async function openTables(dependencies: Dependencies) {
   const { storage, overlay, otherTabs, network, lifecycle } = dependencies;
   const database = storage.downloads;
-  const store = createStore<TablesState>(() => ({
-    revision: 0,
-    asOf: null,
-    areas: new Map(),
-    outage: null,
-    checkedAt: null,
-    clockErrorMs: 0,
-  }));
+  const store = createStore(() => NOTHING_STORED);
   const sync = createSync({ ...dependencies, database, store });
   const reads = createReads(database, store, overlay.getState);
   let schedule: Schedule | null = null;

@@ -1,8 +1,8 @@
 import type { Table } from '@changing-table/core/table';
+import { SLICE_SIZE } from '@changing-table/core/wire/format';
 import type { Unpacked } from '@changing-table/core/wire/unpack';
 import type { Database, Statement } from '../../services.ts';
-import { toGrid } from './grid.ts';
-import { amenitiesCode, idOf, searchKeyOf } from './rows.ts';
+import { idOf, rowOf } from './rows.ts';
 
 const NO_WORLD = 'NOT EXISTS (SELECT * FROM table_world)';
 
@@ -32,11 +32,14 @@ export async function storeChanges(database: Database, changes: Unpacked): Promi
   ]);
 }
 
-/** Never touches a row of the world, which may be arriving at the same time. */
+/** The world may be arriving at the same time, or have overtaken this. */
 export function storeArea(database: Database, area: string, tables: Table[]): Promise<void> {
+  const slices = Array.from({ length: Math.ceil(tables.length / SLICE_SIZE) }, (_, index) =>
+    tables.slice(index * SLICE_SIZE, (index + 1) * SLICE_SIZE),
+  );
   return database.transaction([
     ['DELETE FROM tables WHERE area = ?', [area]],
-    insertMissing(rowsOf(tables), area),
+    ...slices.map((slice) => offer(slice, area)),
     [`INSERT OR REPLACE INTO table_areas SELECT ?, ? WHERE ${NO_WORLD}`, [area, Date.now()]],
   ]);
 }
@@ -45,37 +48,18 @@ export function storeArea(database: Database, area: string, tables: Table[]): Pr
 async function storeSlices(database: Database, { slices }: Unpacked): Promise<number[]> {
   const ids: number[] = [];
   for (const tables of slices) {
-    const rows = rowsOf(tables);
-    await database.transaction([deleteChanged(rows), insertMissing(rows, null)]);
+    await database.transaction([offer(tables, null)]);
     ids.push(...tables.map(idOf));
   }
   return ids;
 }
 
-function rowsOf(tables: Table[]): string {
-  return JSON.stringify(
-    tables.map((table) => {
-      const { x, y } = toGrid(table);
-      return [idOf(table), x, y, amenitiesCode(table), searchKeyOf(table), table];
-    }),
-  );
-}
-
-function deleteChanged(rows: string): Statement {
+function offer(tables: Table[], area: string | null): Statement {
+  const rows = tables.map(rowOf);
+  const places = rows.map((row) => `(${row.map(() => '?').join()})`).join();
   return [
-    `DELETE FROM tables WHERE id IN (
-      SELECT tables.id FROM json_each(?) CROSS JOIN tables ON tables.id = value ->> 0
-      WHERE area IS NOT NULL OR record <> value -> 5)`,
-    [rows],
-  ];
-}
-
-function insertMissing(rows: string, area: string | null): Statement {
-  return [
-    `INSERT INTO tables (id, x, y, amenities, search_key, record, area)
-      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value -> 5, ?2
-      FROM json_each(?1) WHERE ?2 IS NULL OR ${NO_WORLD}
-      ON CONFLICT DO NOTHING`,
-    [rows, area],
+    `INSERT INTO tables SELECT *, ? AS area FROM (VALUES ${places})
+      WHERE area IS NULL OR ${NO_WORLD} ON CONFLICT DO NOTHING`,
+    [area, ...rows.flat()],
   ];
 }
