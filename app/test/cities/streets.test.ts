@@ -25,7 +25,7 @@ test('a viewport gets the streets that reach into it, and finer kinds only from 
     aStreet('Far Lane', offset(HOME, 0, 2500)),
     aStreet('Long Road', offset(HOME, -2000, 0), 'main', 4000),
   ]);
-  const namesAt = async (zoom) => (await app.drawn(HOME, zoom)).map(({ name }) => name).sort();
+  const namesAt = async (zoom) => (await app.drawn(HOME, zoom)).map(({ name }) => name!).sort();
   expect(await namesAt(16)).toEqual(['Lane', 'Long Road', 'Path']);
   expect(await namesAt(12)).toEqual(['Far Lane', 'Lane', 'Long Road']);
   expect(await namesAt(10)).toEqual(['Long Road']);

@@ -91,7 +91,7 @@ export async function openTravelling(source: { fetch: any; url?: string }, devic
     cities,
     list: () => cities.store.getState().cities,
     /** The name of every line on the device. */
-    async streets() {
+    streets: async () => {
       const { features } = await cities.streetsIn({ box: [-90, -180, 90, 180], zoom: 16 });
       return features.map(({ properties }) => String(properties.name)).sort();
     },

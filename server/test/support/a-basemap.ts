@@ -24,9 +24,9 @@ export function aLine(properties: object, ...points: [number, number][]): Featur
 /** As tiles hold roads: all of them without a name, and the named ones once more. */
 export function roadLayers(...roads: Feature[]): Layers {
   return {
-    transportation: roads.map(({ properties: { name: _, ...properties }, ...road }: any) => ({
+    transportation: roads.map((road) => ({
       ...road,
-      properties,
+      properties: { ...road.properties, name: '' },
     })),
     transportation_name: roads.filter(({ properties }) => properties!.name),
   };
