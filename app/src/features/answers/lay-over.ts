@@ -28,9 +28,7 @@ export function movedRefsOf(answers: Answers): ReadonlyMap<TableRef, TableRef> {
 
 function layOver(answers: Answer[], stored: Table | null, asOf: string | null): ShownTable | null {
   const pending = answers.filter(isPending);
-  // An answer that no longer fits is going to conflict, so the pin shows the other value already.
-  const answered = (before: Tags) =>
-    pending.reduce((tags, { edit }) => (fits(edit, tags) ? applyEdit(edit, tags) : tags), before);
+  const answered = (tags: Tags) => pending.reduce(withAnswer, tags);
 
   const known = unmirrored(answers, stored, asOf);
   const clock = stored?.hours && { timeZone: stored.hours.timeZone, country: stored.hours.country };
@@ -38,6 +36,12 @@ function layOver(answers: Answer[], stored: Table | null, asOf: string | null): 
     ? readTable({ ...known, tags: answered(known.tags) }, clock ? () => clock : undefined)
     : stored && retag(stored, answered(stored.tags));
   return table && { ...table, pending: pending.length > 0 };
+}
+
+/** An answer that no longer fits is going to conflict, so the pin shows the other value already. */
+function withAnswer(tags: Tags, { edit }: Answer): Tags {
+  // A record holds too few of its object's tags to tell that of a deletion.
+  return edit.action === 'delete' || fits(edit, tags) ? applyEdit(edit, tags) : tags;
 }
 
 /** What the answers have learnt of the object, where the mirror's record cannot say as much. */
