@@ -6,6 +6,7 @@ import {
   spotResult,
   type SearchResult,
 } from '@changing-table/core/search/result';
+import { keyOf } from '@changing-table/core/search/text';
 import type { Pool } from 'pg';
 import type { Match, PlaceMatch } from './match.ts';
 import { countryName } from './places/countries.ts';
@@ -26,10 +27,10 @@ export async function describe(pool: Pool, ranked: Match[], text: string): Promi
 
   const sites = chosen.flatMap((match) => ('site' in match ? [match.site] : []));
   const surroundings = await surroundingsOf(pool, sites);
-  const resultOf = (match: Match, withCounty: boolean) =>
+  const resultOf = (match: Match, inFull: boolean) =>
     'site' in match
       ? siteResult(match.site, surroundings[sites.indexOf(match.site)])
-      : placeResult(match, text, withCounty);
+      : placeResult(match, text, inFull);
 
   const brief = chosen.map((match) => resultOf(match, false));
   const fuller = chosen.map((match, at) => resultOf(match, hasNamesake(brief, at)));
@@ -57,13 +58,16 @@ function isSameSite(a: Site, b: Site): boolean {
   );
 }
 
-function placeResult({ place, spellings }: PlaceMatch, text: string, withCounty: boolean) {
+function placeResult({ place, spellings, reading }: PlaceMatch, text: string, inFull: boolean) {
   const typed = text.normalize('NFC').toLowerCase();
   const asTyped = (name: string) => name.startsWith(typed) || typed.includes(name);
-  const name = spellings.find((each) => asTyped(each.toLowerCase())) ?? spellings[0] ?? place.name;
-  const county = withCounty ? place.county : null;
+  const otherName = spellings.find((each) => asTyped(each.toLowerCase())) ?? spellings[0];
+  const name = !otherName || keyOf(place.name).startsWith(reading.key) ? place.name : otherName;
+  const county = inFull ? place.county : null;
+  // "State of Berlin" adds nothing to Berlin.
+  const region = inFull || !place.region?.includes(place.name) ? place.region : null;
   return {
-    label: labelOf(name, place.name, county, place.region, countryName(place.country)),
+    label: labelOf(name, place.name, county, region, countryName(place.country)),
     name,
     lat: place.lat,
     lon: place.lon,

@@ -19,14 +19,21 @@ export interface Findings {
 export async function searchDatabase(pool: Pool, text: string): Promise<Findings> {
   const readings = readingsOf(text);
   const asTyped = await find(pool, readings);
-  const settled = asTyped.some((match) => match.inArea && scoreOf(match) >= BEYOND_DOUBT);
-  const corrected = settled ? [] : await find(pool, await correct(pool, readings));
+  const corrected = await find(pool, await correct(pool, inDoubt(readings, asTyped)));
 
   const ranked = rank([...asTyped, ...corrected]);
   return {
     results: await describe(pool, ranked, text),
     fitWholeText: ranked.some(({ inArea, reading }) => inArea && reading.ignored === 0),
   };
+}
+
+/** The readings that may hold a slip, given what they found as they are. */
+function inDoubt(readings: Reading[], matches: Match[]): Reading[] {
+  const fitting = matches.filter(({ inArea }) => inArea);
+  if (fitting.length === 0) return readings;
+  const isSure = (match: Match) => scoreOf(match) >= BEYOND_DOUBT;
+  return fitting.some(isSure) ? [] : readings.filter(({ area }) => area.length === 0);
 }
 
 async function find(pool: Pool, readings: Reading[]): Promise<Match[]> {

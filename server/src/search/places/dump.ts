@@ -30,24 +30,29 @@ const LONGEST_LINE = 50_000;
 /** Historical, abandoned and destroyed places. */
 const GONE = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 
+class WrongLine extends Error {}
+
 /** Streams a dump from download.geonames.org, zipped or not. Any line that is wrong ends it. */
 export async function* readDump(path: string): AsyncGenerator<Town> {
   const bytes = /\.zip$/i.test(path) ? unzip(path) : createReadStream(path);
   // A failure anywhere in the pipeline is thrown by the loop.
   const lines: AsyncIterable<string> = pipeline(
     bytes,
-    split({ maxLength: LONGEST_LINE }),
+    split(/\r?\n|\r(?=[^\n])/, { maxLength: LONGEST_LINE }),
     () => {},
   );
   let lineNumber = 0;
   try {
     for await (const line of lines) {
       lineNumber++;
-      const town = line.trim() && parseLine(line, lineNumber);
+      const town = line.trim() && parseLine(line);
       if (town) yield town;
     }
   } catch (cause) {
-    throw new Error(`Cannot read ${path} as a GeoNames dump: ${reasonOf(cause)}`, { cause });
+    const where = cause instanceof WrongLine ? `line ${lineNumber} ` : '';
+    throw new Error(`Cannot read ${path} as a GeoNames dump: ${where}${reasonOf(cause)}`, {
+      cause,
+    });
   }
 }
 
@@ -63,34 +68,46 @@ async function* unzip(path: string) {
   }
 }
 
-function parseLine(line: string, lineNumber: number): Town | null {
-  const wrong = (what: string) => new Error(`line ${lineNumber} ${what}`);
-  if (line.includes('\uFFFD') || line.includes('\0')) throw wrong('is not UTF-8 text');
-  const columns = line.split('\t');
+function parseLine(line: string): Town | null {
+  if (line.includes('\uFFFD') || line.includes('\0')) throw new WrongLine('is not UTF-8 text');
+  const columns = line.split('\t').map(textOf);
   if (columns.length < COLUMNS) {
-    throw wrong(`has ${columns.length} of the ${COLUMNS} tab-separated columns`);
+    throw new WrongLine(`has ${columns.length} of the ${COLUMNS} tab-separated columns`);
   }
 
-  const text = (column: number) => columns[column]?.trim() ?? '';
-  function number(column: number, what: string, least: number, most: number) {
-    const value = Number(text(column));
-    if (/^-?\d+(\.\d+)?$/.test(text(column)) && value >= least && value <= most) return value;
-    throw wrong(`has "${text(column)}" for its ${what}`);
-  }
-
-  const [lat, lon] = [number(4, 'latitude', -90, 90), number(5, 'longitude', -180, 180)];
-  if (!/^[A-Z]?$/.test(text(6))) throw wrong(`has "${text(6)}" for its feature class`);
-  if (!/^([A-Z]{2})?$/.test(text(8))) throw wrong(`has "${text(8)}" for its country code`);
-  if (text(6) !== 'P' || GONE.includes(text(7)) || !text(1) || !text(8)) return null;
+  const [, name, asciiName, otherNames, latitude, longitude, featureClass = '', feature = ''] =
+    columns;
+  const [country = '', , regionCode = '', countyCode = '', , , population] = columns.slice(8);
+  const lat = numberOf(latitude, 'latitude', 90);
+  const lon = numberOf(longitude, 'longitude', 180);
+  if (!/^[A-Z]?$/.test(featureClass)) throw wrongValue(featureClass, 'feature class');
+  if (!/^([A-Z]{2})?$/.test(country)) throw wrongValue(country, 'country code');
+  if (featureClass !== 'P' || GONE.includes(feature) || !name || !country) return null;
   return {
-    name: text(1),
-    otherNames: `${text(2)},${text(3)}`,
+    name,
+    otherNames: `${asciiName},${otherNames}`,
     lat,
     lon,
-    isDistrict: text(7) === 'PPLX',
-    population: text(14) ? number(14, 'population', 0, 1e9) : 0,
-    country: text(8),
-    regionCode: text(10),
-    countyCode: text(11),
+    isDistrict: feature === 'PPLX',
+    population: Math.max(0, numberOf(population || '0', 'population', 1e9)),
+    country,
+    regionCode,
+    countyCode,
   };
+}
+
+/** GeoNames quotes nothing, but a spreadsheet that saved the dump does. */
+function textOf(column: string): string {
+  const isQuoted = column.startsWith('"') && column.endsWith('"');
+  return (isQuoted ? column.slice(1, -1).replaceAll('""', '"') : column).trim();
+}
+
+function numberOf(text = '', what: string, most: number): number {
+  if (/^-?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) && Math.abs(Number(text)) <= most)
+    return Number(text);
+  throw wrongValue(text, what);
+}
+
+function wrongValue(text: string, what: string): WrongLine {
+  return new WrongLine(`has "${text}" for its ${what}`);
 }

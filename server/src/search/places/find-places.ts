@@ -67,8 +67,8 @@ const FIND = `
   ) AS names
   JOIN places ON id = place`;
 
-function canBeUnfinished({ area, corrected }: Reading): boolean {
-  return area.length === 0 && !corrected;
+function canBeUnfinished({ area, slip }: Reading): boolean {
+  return area.length === 0 && !slip;
 }
 
 function splitsOf(words: string[]): [key: string, rest: string[]][] {

@@ -3,7 +3,7 @@ import { endingKeysOf, wholeKeysOf } from '../keys.ts';
 import type { PlaceName } from './place.ts';
 
 /** Each step counts as a place ten times smaller. */
-const PENALTY = { akin: 0.7, foreign: 1.5, ending: 1.5, machineMade: 4 };
+const PENALTY = { shortened: 0.2, akin: 1.3, foreign: 2, ending: 2.5, machineMade: 4 };
 const UNCOUNTED_POPULATION = 300;
 const KNOWN_BY_ENDING_FROM = 100_000;
 
@@ -24,18 +24,26 @@ export function namesOf(name: string, otherNames: string[], population: number):
     }
   }
 
-  const initial = keyOf(name)[0];
+  const mainKey = keyOf(name);
   for (const each of new Set([name, ...otherNames])) {
     const keys = wholeKeysOf(each);
     if (each !== name && MACHINE_MADE.test(each)) {
       add(keys, name, PENALTY.machineMade);
       continue;
     }
-    // München is likely a name of Munich in use; San Francisco de Quito is not.
-    const otherPenalty = keys[0]?.[0] === initial ? PENALTY.akin : PENALTY.foreign;
-    const penalty = each === name ? 0 : otherPenalty;
+    const key = keys[0] ?? '';
+    const penalty = each === name ? 0 : penaltyOf(key, mainKey);
     add(keys, each, penalty);
-    if (population >= KNOWN_BY_ENDING_FROM) add(endingKeysOf(each), each, penalty + PENALTY.ending);
+    // "Mallorca" for Palma de Mallorca.
+    if (population >= KNOWN_BY_ENDING_FROM && key.startsWith(mainKey)) {
+      add(endingKeysOf(each), each, penalty + PENALTY.ending);
+    }
   }
   return [...byKey.values()];
+}
+
+/** GeoNames does not say which other names are in use: München is, San Francisco de Quito is not. */
+function penaltyOf(key: string, mainKey: string): number {
+  if (mainKey.startsWith(key)) return PENALTY.shortened;
+  return key[0] === mainKey[0] ? PENALTY.akin : PENALTY.foreign;
 }

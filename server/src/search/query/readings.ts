@@ -12,9 +12,11 @@ export interface Reading {
   leads: boolean;
   /** How many words with digits it takes for a postcode, or for a house that is not known. */
   ignored: number;
-  /** The key is one slip away from what was typed. */
-  corrected: boolean;
+  /** What went wrong in typing the key. */
+  slip: Slip | null;
 }
+
+export type Slip = 'missed' | 'swapped' | 'wrong' | 'extra';
 
 const MOST_WORDS = 12;
 const HOUSE_NUMBER = /^\d{1,5}\p{L}?$/u;
@@ -52,7 +54,7 @@ function readingsWithName(words: string[], start: number, end: number): Reading[
         area,
         leads: !before.some(hasNoDigit),
         ignored: before.length + after.length - area.length,
-        corrected: false,
+        slip: null,
       }));
     });
 }

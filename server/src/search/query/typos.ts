@@ -1,6 +1,6 @@
 import { keyOf } from '@changing-table/core/search/text';
 import type { Pool } from 'pg';
-import type { Reading } from './readings.ts';
+import type { Reading, Slip } from './readings.ts';
 
 const SHORTEST_KEY = 3;
 const LONGEST_KEY = 40;
@@ -14,17 +14,18 @@ const ALPHABETS = ['az', 'αω', 'аџ', 'את', 'ءي', 'ぁゖ', 'ァー'].map
   ).filter((letter) => keyOf(letter) === letter);
 });
 
-/** Every key with one letter dropped, added, changed, or swapped with the next. */
-export function slipsOf(key: string): Set<string> {
+/** Every key that becomes this one by a slip with one letter. */
+function slipsOf(key: string): Map<string, Slip> {
   const letters = Array.from(key);
   const alphabet = ALPHABETS.find((each) => letters.some((letter) => each.includes(letter))) ?? [];
-  const slips = new Set<string>();
+  const slips = new Map<string, Slip>();
   for (let at = 0; at <= letters.length; at++) {
     const [here = '', next = '', ...others] = letters.slice(at);
     const [head, rest] = [letters.slice(0, at).join(''), others.join('')];
-    slips.add(head + next + rest).add(head + next + here + rest);
+    slips.set(head + next + rest, 'extra').set(head + next + here + rest, 'swapped');
     for (const letter of alphabet) {
-      slips.add(head + letter + next + rest).add(head + letter + here + next + rest);
+      slips.set(head + letter + next + rest, 'wrong');
+      slips.set(head + letter + here + next + rest, 'missed');
     }
   }
   slips.delete(key);
@@ -44,12 +45,13 @@ export async function correct(pool: Pool, readings: Reading[]): Promise<Reading[
 
   const slips = new Map(keys.map((key) => [key, slipsOf(key)]));
   const { rows } = await pool.query<{ key: string }>(KNOWN_KEYS, [
-    [...slips.values()].flatMap((each) => [...each]).join(' '),
+    [...slips.values()].flatMap((each) => [...each.keys()]).join(' '),
   ]);
   return likely.flatMap((reading) =>
-    rows
-      .filter(({ key }) => slips.get(reading.key)?.has(key))
-      .map(({ key }) => ({ ...reading, key, corrected: true })),
+    rows.flatMap(({ key }) => {
+      const slip = slips.get(reading.key)?.get(key);
+      return slip ? { ...reading, key, slip } : [];
+    }),
   );
 }
 

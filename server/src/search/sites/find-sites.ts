@@ -54,8 +54,8 @@ function probesOf(reading: Reading, areas: Place[]): Probe[] {
 }
 
 function rangeOf({ reading, within, box: [south, west, north, east] }: Probe, probe: number) {
-  const { key, number, area, corrected } = reading;
-  const canBeUnfinished = !corrected && (within !== null || area.length === 0);
+  const { key, number, area, slip } = reading;
+  const canBeUnfinished = !slip && (within !== null || area.length === 0);
   const last = canBeUnfinished ? lastKeyWith(key) : key;
   return { probe, first: key, last, house: number, south, west, north, east };
 }
