@@ -22,15 +22,13 @@ export function createLocalGeocoder({ tables, places, cities }: Dependencies): G
   async function find(key: string): Promise<SearchResult[]> {
     const candidates = [
       ...places.store.getState().places.map(resultOfPlace),
-      ...cities.store
-        .getState()
-        .cities.map(({ label, name, bbox }): SearchResult => ({
-          label,
-          name,
-          ...middleOf(bbox),
-          bbox,
-          kind: 'town',
-        })),
+      ...cities.store.getState().cities.map(({ label, name, bbox }): SearchResult => ({
+        label,
+        name,
+        ...middleOf(bbox),
+        bbox,
+        kind: 'town',
+      })),
       ...(await cities.findStreets(key, CANDIDATES)).map((street) =>
         spotResult('street', street, [street.name, street.city]),
       ),

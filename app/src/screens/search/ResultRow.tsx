@@ -1,0 +1,49 @@
+import { whereaboutsOf, type SearchResult } from '@changing-table/core/search/result';
+import Baby from 'lucide-react-native/icons/baby';
+import Building from 'lucide-react-native/icons/building';
+import Earth from 'lucide-react-native/icons/earth';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { i18n } from '../../features/language/i18n.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Icon, type Glyph } from '../../ui/Icon.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { useSaving } from '../mine/places/use-saving.ts';
+import { useGoTo } from './use-go-to.ts';
+
+const GLYPHS: Record<SearchResult['kind'], Glyph> = {
+  region: Earth,
+  town: Building,
+  street: Signpost,
+  address: House,
+  table: Baby,
+  place: MapPin,
+};
+
+export function ResultRow({ result }: { result: SearchResult }) {
+  const goTo = useGoTo();
+  const { isSaved, toggle } = useSaving(result);
+  const place = result.label;
+
+  return (
+    <Row
+      leading={<Icon glyph={GLYPHS[result.kind]} colour="muted" />}
+      title={result.name}
+      detail={whereaboutsOf(result)}
+      onPress={() => goTo(result)}
+      actions={
+        <Button
+          variant="link"
+          label={isSaved ? i18n.t('Unsave') : i18n.t('Save place')}
+          aria-label={
+            isSaved
+              ? i18n.t('Unsave: {place}', { place })
+              : i18n.t('Save place: {place}', { place })
+          }
+          onPress={toggle}
+        />
+      }
+    />
+  );
+}
