@@ -9,8 +9,12 @@ const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const CALL_NO_HOST = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Expo keys its cache by the `EXPO_PUBLIC_` values that it fills in, so none can be stale. */
-export async function exportApp(platform: 'web' | 'ios' | 'android', folder: string) {
-  const args = [CLI, 'export', '--platform', platform, '--output-dir', folder];
+export async function exportApp(
+  platform: 'web' | 'ios' | 'android',
+  folder: string,
+  flags: string[] = [],
+) {
+  const args = [CLI, 'export', '--platform', platform, '--output-dir', folder, ...flags];
   await promisify(execFile)(process.execPath, args, {
     cwd: APP_FOLDER,
     env: { ...process.env, ...CALL_NO_HOST, NODE_ENV: 'production' },

@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { browserServices } from '../../app/src/platform/browser/services.ts';
 import { withSample } from './sample-mode.tsx';
+import { createWidgetPreview } from './widget-preview.tsx';
 
-registerRootComponent(withSample(browserServices()));
+const { glance, Preview } = createWidgetPreview();
+registerRootComponent(withSample({ ...browserServices(), glance }, <Preview />));

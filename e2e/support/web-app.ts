@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { CLIENT_ID } from '@changing-table/dev/client-id';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -42,10 +41,12 @@ export async function buildWebApp(): Promise<void> {
   console.error('Building the web app…');
   await rm(stampFile, { force: true });
   const build = ['app/scripts/build-web.mts', '--out', WEB_APP, '--brotli-quality', '4'];
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', ...build], {
+  const { status } = spawnSync(process.execPath, ['--import', 'tsx', ...build], {
     cwd: ROOT,
     env: { ...process.env, ...SETTINGS },
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
+  if (status !== 0) throw new Error('The web app did not build.');
   await writeFile(stampFile, stamp);
 }
 
