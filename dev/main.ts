@@ -5,6 +5,7 @@ import { CLIENT_ID } from './client-id.ts';
 import { openGateway } from './gateway.ts';
 import { recreateDatabase } from './postgres.ts';
 import { loadSample } from './sample/load-sample.ts';
+import { importSampleAddresses } from './sample-addresses.ts';
 import { startStack } from './stack.ts';
 
 const stops: (() => unknown)[] = [];
@@ -32,6 +33,7 @@ async function startAll() {
     LOG_LEVEL: 'warn',
     POLL_SECONDS: '2',
     BASEMAP: sample.basemap,
+    PLACES_FILE: undefined,
     ...process.env,
     DATABASE_URL: database.url,
     HOST: '127.0.0.1',
@@ -40,6 +42,9 @@ async function startAll() {
   };
   const stack = await startStack(sample.elements, settings, host);
   stops.push(stack.stop);
+  importSampleAddresses(database.url, sample.addresses).catch((error: unknown) => {
+    if (!stopping) console.error(`Search will find no addresses: ${reasonOf(error)}`);
+  });
 
   const osmUrl = gateway.urlOf(new URL(stack.osm.url).port);
   const bundler = await startBundler({

@@ -3,6 +3,7 @@ import type { OsmElement } from '@changing-table/core/osm';
 import { startServer } from '@changing-table/server/server';
 import { readSettings } from '@changing-table/server/settings';
 import { startStandIn } from './osm/stand-in.ts';
+import { TINY_PLACES } from './places/tiny-places.ts';
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
@@ -21,7 +22,8 @@ export async function startStack(
   }
 
   try {
-    const settings = readSettings({ PORT: '0', RATE_LIMIT: '0', ...env, ...osm.env });
+    const defaults = { PORT: '0', RATE_LIMIT: '0', PLACES_FILE: TINY_PLACES };
+    const settings = readSettings({ ...defaults, ...env, ...osm.env });
     const server = await startServer(settings);
     stops.unshift(server.stop);
     await untilOk(`${server.url}/health`);

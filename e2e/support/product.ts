@@ -1,5 +1,4 @@
 import type { OsmElement } from '@changing-table/core/osm';
-import { TINY_PLACES } from '@changing-table/dev/places/tiny-places';
 import { createThrowawayDatabase } from '@changing-table/dev/postgres';
 import { startStack, type Stack } from '@changing-table/dev/stack';
 import { WEB_APP } from './web-app.ts';
@@ -16,7 +15,6 @@ export async function startProduct(
     const stack = await startStack(places, {
       DATABASE_URL: database.url,
       WEB_APP,
-      PLACES_FILE: TINY_PLACES,
       POLL_SECONDS: '0.5',
       LOG_LEVEL: 'silent',
       ...settings,

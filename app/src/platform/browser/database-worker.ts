@@ -9,14 +9,21 @@ const POOL_SIZE = 3;
 const TURN_MS = 200;
 const TRIES = 25;
 
-// The other storage drivers would each start a worker, or warn that they cannot.
-Object.assign(globalThis, {
-  sqlite3ApiConfig: { disable: { vfs: { opfs: true, 'opfs-wl': true, kvvfs: true } } },
-});
-const sqlite = initSqlite();
-
 let turn: Promise<SAHPoolUtil> | undefined;
 let connection: Connection | undefined;
+let outOfRoom = false;
+
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    // The other storage drivers would each start a worker, or warn that they cannot.
+    disable: { vfs: { opfs: true, 'opfs-wl': true, kvvfs: true } },
+    // The driver calls every refused write an I/O error, and only logs the reason.
+    error(...logged: unknown[]) {
+      outOfRoom ||= /quota|write\(\) failure/i.test(logged.join());
+    },
+  },
+});
+const sqlite = initSqlite();
 
 const oneTurn = () => new Promise((resolve) => setTimeout(resolve, TURN_MS));
 
@@ -26,7 +33,7 @@ async function openPool(triesLeft = TRIES): Promise<SAHPoolUtil> {
     initialCapacity: POOL_SIZE,
     preserveOnInitFailure: true,
     forceReinitIfPreviouslyFailed: true,
-    verbosity: 0,
+    verbosity: 1,
   };
   try {
     const pool = await (await sqlite).installOpfsSAHPoolVfs(options);
@@ -71,7 +78,12 @@ function takeTurn(): Promise<SAHPoolUtil> {
 /** The work is synchronous, so a turn never ends in the middle of it. */
 async function connected<Result>(work: (file: Connection) => Result): Promise<Result> {
   const pool = await takeTurn();
-  return work((connection ??= new pool.OpfsSAHPoolDb(FILE)));
+  outOfRoom = false;
+  try {
+    return work((connection ??= new pool.OpfsSAHPoolDb(FILE)));
+  } catch (cause) {
+    throw outOfRoom ? new Error('SQLITE_FULL: database or disk is full', { cause }) : cause;
+  }
 }
 
 function run(file: Connection, sql: string, params: readonly SqlValue[] = []) {

@@ -74,7 +74,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
           {flag && <FlagMarker map={map} {...flag} />}
         </>
       )}
-      <TileCredit tilesUrl={tilesUrl} />
+      {(hasTiles || props.streets) && <TileCredit tilesUrl={tilesUrl} />}
     </div>
   );
 }

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../ui/Text.tsx';
 import { useTheme } from '../../../ui/theme.ts';
 
 /** Every source that fits our style uses the OpenMapTiles schema, whose licence asks for this. */
@@ -5,8 +7,21 @@ export function TileCredit({ tilesUrl }: { tilesUrl: string }) {
   const { map } = useTheme();
   const fromOpenFreeMap = new URL(tilesUrl).hostname.endsWith('.openfreemap.org');
   return (
-    <small className="map-credit" style={{ color: map.label, background: map.land }}>
+    <Text variant="caption" style={[styles.credit, { backgroundColor: map.land }]}>
       {fromOpenFreeMap && 'OpenFreeMap '}© OpenMapTiles
-    </small>
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: {
+    position: 'absolute',
+    left: 12,
+    // Above the cards that float over the map's lower edge.
+    bottom: 132,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    fontSize: 11,
+    pointerEvents: 'none',
+  },
+});

@@ -47,15 +47,3 @@
 .map-flag {
   z-index: 3;
 }
-
-.map-credit {
-  position: absolute;
-  left: 12px;
-  bottom: 132px;
-  padding: 0 4px;
-  border-radius: 4px;
-  font:
-    11px system-ui,
-    sans-serif;
-  pointer-events: none;
-}
