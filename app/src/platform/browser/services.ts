@@ -48,6 +48,7 @@ export function browserServices(): Services {
     signIn: createSignIn(),
     glance: null,
     holdFocus,
+    warnBeforeClosing: () => listen(window, 'beforeunload', (event) => event.preventDefault()),
     MapView: lazyMap(readTilesUrl(config)),
   };
 }

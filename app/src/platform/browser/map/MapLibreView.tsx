@@ -74,7 +74,9 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
           {flag && <FlagMarker map={map} {...flag} />}
         </>
       )}
-      {(hasTiles || props.streets) && <TileCredit tilesUrl={tilesUrl} />}
+      {(hasTiles || props.streets) && (
+        <TileCredit tilesUrl={tilesUrl} bottom={props.coveredBottom} />
+      )}
     </div>
   );
 }
