@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
 import { useContribute } from '../answer/use-contribute.ts';
+import { useSavedStreets } from '../city/use-saved-streets.ts';
 import { useFeatures } from '../frame/features.ts';
 import { useStack, type TabRoutes } from '../frame/routes.ts';
 import { useSetting } from '../frame/use-setting.ts';
@@ -32,6 +33,7 @@ export function MapScreen({ route, openRef }: Props) {
 
   const [coveredBottom, setCoveredBottom] = useState(0);
   const pins = usePins(viewport);
+  const savedStreets = useSavedStreets(viewport);
   const lookup = useTable(openRef);
   const open = openRef && lookup?.status === 'found' ? lookup.table : null;
 
@@ -67,6 +69,7 @@ export function MapScreen({ route, openRef }: Props) {
         label={i18n.t('Map of changing tables')}
         camera={camera}
         markers={markersOf(pins, view, open)}
+        {...savedStreets}
         user={fix}
         coveredBottom={coveredBottom}
         flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : undefined}

@@ -4,6 +4,9 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { useStack } from '../frame/routes.ts';
 import { AnswersSection } from './answers/AnswersSection.tsx';
+import { CitiesSection } from './cities/CitiesSection.tsx';
+import { CoverageCard } from './cities/CoverageCard.tsx';
+import { PlacesSection } from './places/PlacesSection.tsx';
 
 export function MineScreen() {
   const stack = useStack();
@@ -17,7 +20,10 @@ export function MineScreen() {
   );
   return (
     <Page title={i18n.t('Mine')} accessory={settings}>
+      <CoverageCard />
       <AnswersSection />
+      <PlacesSection />
+      <CitiesSection />
     </Page>
   );
 }

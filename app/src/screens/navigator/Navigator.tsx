@@ -14,8 +14,10 @@ import { useTheme } from '../../ui/theme.ts';
 import { CreditsPage } from '../about/CreditsPage.tsx';
 import { PrivacyPage } from '../about/PrivacyPage.tsx';
 import { answerPages, answerSheets } from '../answer/routes.ts';
+import { citySheets } from '../city/routes.ts';
 import { useFeatures } from '../frame/features.ts';
 import type { Routes } from '../frame/routes.ts';
+import { placesPages, placesSheets } from '../mine/places/routes.ts';
 import { RoutePickerSheet } from '../route/RoutePickerSheet.tsx';
 import { settingsPages, settingsSheets } from '../settings/routes.ts';
 import { SameSpotSheet } from '../table/SameSpotSheet.tsx';
@@ -30,6 +32,7 @@ const PAGES = {
   Credits: CreditsPage,
   ...settingsPages,
   ...answerPages,
+  ...placesPages,
 };
 
 const SHEETS = {
@@ -38,6 +41,8 @@ const SHEETS = {
   RoutePicker: RoutePickerSheet,
   ...settingsSheets,
   ...answerSheets,
+  ...placesSheets,
+  ...citySheets,
 };
 
 /** A sheet slides in by itself, over a route that hides nothing. */

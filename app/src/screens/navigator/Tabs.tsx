@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import type { ElementType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import type { TabRoutes } from '../frame/routes.ts';
 import { MapScreen } from '../map/MapScreen.tsx';
 import { MineScreen } from '../mine/MineScreen.tsx';
 import { NearestScreen } from '../nearest/NearestScreen.tsx';
+import { SearchScreen } from '../search/SearchScreen.tsx';
 
 const BAR_HEIGHT = 60;
 
@@ -29,6 +31,7 @@ export function Tabs() {
   const tabs: [keyof TabRoutes, string, Glyph, ElementType][] = [
     ['Map', i18n.t('Map'), MapIcon, MapScreen],
     ['Nearest', i18n.t('Nearest'), Navigation, NearestScreen],
+    ['Search', i18n.t('Search'), Search, SearchScreen],
     ['Mine', i18n.t('Mine'), User, MineScreen],
   ];
 

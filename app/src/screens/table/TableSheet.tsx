@@ -13,6 +13,7 @@ import type { ScreenProps } from '../frame/routes.ts';
 import { SheetScreen } from '../frame/SheetScreen.tsx';
 import { useDistanceText } from '../frame/use-distance-text.ts';
 import { useTable } from '../frame/use-table.ts';
+import { SaveTableButton } from '../mine/places/SaveTableButton.tsx';
 import { RouteButton } from '../route/RouteButton.tsx';
 import { Facts } from './Facts.tsx';
 import { RoomPanel } from './RoomPanel.tsx';
@@ -58,6 +59,7 @@ function Detail({ table }: { table: ShownTable }) {
       <RoomPanel table={table} />
       <View style={styles.actions}>
         <RouteButton table={table} style={styles.route} />
+        <SaveTableButton table={table} />
         {table.osmId > 0 && <ShareButton table={table} />}
       </View>
       <Facts table={table} />
