@@ -43,6 +43,7 @@ export function phoneServices(): Services {
       AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
       return () => {};
     },
+    warnBeforeClosing: () => () => {},
     MapView,
   };
 }

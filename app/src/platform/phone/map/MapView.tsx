@@ -9,6 +9,9 @@ import { pointOf, type Size } from './region.ts';
 import { StreetLines } from './StreetLines.tsx';
 import { useNativeCamera } from './use-native-camera.ts';
 
+/** Google Maps throws when its padding leaves no room to fit a region into. */
+const MOST_COVERED = 0.4;
+
 export function MapView(props: MapViewProps) {
   const theme = useTheme();
   const [size, setSize] = useState<Size | null>(null);
@@ -35,11 +38,14 @@ export function MapView(props: MapViewProps) {
  */
 function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
   const { key, ...camera } = useNativeCamera(props, size);
+  const covered = Math.min(props.coveredBottom ?? 0, size.height * MOST_COVERED);
   return (
     <NativeMap
       key={key}
       {...camera}
       style={StyleSheet.absoluteFill}
+      // Lifts the maker's logo into view. The same at the top keeps the centre in the middle.
+      mapPadding={{ top: covered, bottom: covered, left: 0, right: 0 }}
       showsUserLocation={false}
       showsMyLocationButton={false}
       rotateEnabled={false}
