@@ -6,6 +6,7 @@ CREATE TABLE mirror (
   epoch uuid NOT NULL DEFAULT gen_random_uuid(),
   revision integer NOT NULL DEFAULT 0,
   written_at timestamptz NOT NULL DEFAULT now(),
+  refreshes integer NOT NULL DEFAULT 0,
   -- The rest is null until the first load.
   sequence integer, -- the last diff applied since the last snapshot
   osm_time timestamptz, -- how far OpenStreetMap has been read, by its own clock

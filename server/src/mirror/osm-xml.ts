@@ -6,11 +6,9 @@ import { readText } from './read-text.ts';
 export const MOST_XML_BYTES = 2e9;
 /** A relation with the 32,000 members that OpenStreetMap allows takes about 2 MB. */
 export const MOST_OBJECT_BYTES = 16e6;
-/** An ordinary diff is one batch, so that a new way comes with its nodes. */
-const BATCH_BYTES = 2e6;
 
 /**
- * Reads a diff or a map file, gzipped or not, in batches of bounded size. It ends without an error
+ * Reads a diff or a map file, gzipped or not, a few objects at a time. It ends without an error
  * only if the file is whole. A deleted object has no tags, and a deleted node's position is NaN.
  */
 export async function* readOsmXml(
@@ -18,7 +16,7 @@ export async function* readOsmXml(
   root: 'osmChange' | 'osm',
 ): AsyncGenerator<OsmElement[]> {
   const batch: OsmElement[] = [];
-  const read = { inAll: 0, inBatch: 0, inObject: 0 };
+  const read = { inAll: 0, inObject: 0 };
   const parser = createParser(root, (element) => {
     batch.push(element);
     read.inObject = 0;
@@ -32,13 +30,9 @@ export async function* readOsmXml(
       throw new Error(`One object is larger than the limit of ${MOST_OBJECT_BYTES / 1e6} MB`);
     }
     parser.write(chunk);
-    if ((read.inBatch += chunk.length) > BATCH_BYTES) {
-      read.inBatch = 0;
-      yield batch.splice(0);
-    }
+    yield batch.splice(0);
   }
   parser.close();
-  yield batch;
 }
 
 function createParser(root: string, take: (element: OsmElement) => void) {

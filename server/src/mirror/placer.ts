@@ -6,8 +6,8 @@ import { reasonOf } from '../reason.ts';
 import { createBackOff, type BackOff } from '../upstream/back-off.ts';
 import { download } from '../upstream/download.ts';
 import type { Mirror } from './mirror.ts';
-import { placeAmong } from './place.ts';
-import { selectRows, selectUnplaced, type Summary } from './rows.ts';
+import { placeBy } from './place.ts';
+import { selectUnplaced, type Summary } from './rows.ts';
 import { sight, type Sighting } from './sighting.ts';
 import { applySightings, writeMirror } from './write-mirror.ts';
 
@@ -32,9 +32,7 @@ export function createPlacer(mirror: Mirror): () => Promise<void> {
       if (backOff.remainingMs() > 0) continue;
       try {
         const sighting = await fetchPlaced(mirror, row);
-        await writeMirror(mirror.pool, async (client) =>
-          applySightings(client, await selectRows(client, [row.ref]), [sighting]),
-        );
+        await writeMirror(mirror.pool, (client) => applySightings(client, [sighting]));
       } catch (cause) {
         backOff.failed(cause);
         failing.set(row.ref, backOff);
@@ -49,8 +47,10 @@ async function fetchPlaced({ settings, signal }: Mirror, row: Summary): Promise<
   const call = { contact, maxBytes: MOST_OUTLINE_BYTES, silenceMs: 20_000, signal };
   const reply = await json(download(`${osmApiUrl}/api/0.6/${row.ref}/full.json`, call));
   const elements = fullSchema.safeParse(reply).data?.elements ?? [];
-  const element = elements.find((one) => refOfElement(one) === row.ref);
-  const sighting = element && sight(element, placeAmong(elements));
+  const byRef = new Map(elements.map((one) => [refOfElement(one), one]));
+  const place = placeBy((ref) => byRef.get(ref));
+  const element = byRef.get(row.ref);
+  const sighting = element && sight(element, place);
   if (!sighting || (sighting.tags && sighting.placedAt === null)) {
     throw new Error('The editing API sent an incomplete reply');
   }

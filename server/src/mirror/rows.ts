@@ -1,4 +1,4 @@
-import type { TableRef } from '@changing-table/core/osm';
+import type { OsmType, TableRef } from '@changing-table/core/osm';
 import type { Pool, PoolClient } from 'pg';
 import type { Sighting } from './sighting.ts';
 
@@ -8,15 +8,22 @@ const SUMMARY = `ref, version,
   CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lon', lon) END AS position`;
 
 export type Summary = Omit<Sighting, 'tags' | 'parts'>;
+export type KnownIds = Record<OsmType, Set<number>>;
 
 export async function selectRows(client: PoolClient, refs: TableRef[]) {
-  // One string, as the driver takes longer to quote an array than PostgreSQL takes to answer.
-  const { rows } = await client.query<Sighting>(
-    `SELECT ${SUMMARY}, tags, parts FROM osm_objects
-     WHERE ref = ANY (ARRAY(SELECT string_to_table($1, ',')))`,
-    [refs.join()],
-  );
+  const query = `SELECT ${SUMMARY}, tags, parts FROM osm_objects WHERE ref = ANY ($1)`;
+  const { rows } = await client.query<Sighting>(query, [refs]);
   return new Map(rows.map((row) => [row.ref, row]));
+}
+
+/** Of every row, tombstones too. */
+export async function selectKnownIds(pool: Pool): Promise<KnownIds> {
+  const { rows } = await pool.query<{ type: OsmType; ids: number[] }>(
+    `SELECT split_part(ref, '/', 1) AS type, json_agg(split_part(ref, '/', 2)::bigint) AS ids
+     FROM osm_objects GROUP BY type`,
+  );
+  const idsOf = (wanted: OsmType) => new Set(rows.find(({ type }) => type === wanted)?.ids);
+  return { node: idsOf('node'), way: idsOf('way'), relation: idsOf('relation') };
 }
 
 /** Every row that is no tombstone. */

@@ -3,7 +3,7 @@ import type { OsmElement, TableRef } from '@changing-table/core/osm';
 import { hasTable } from '@changing-table/core/tags/read-table';
 import { createReadStream } from 'node:fs';
 import { readOsmXml } from './osm-xml.ts';
-import { placeAmong } from './place.ts';
+import { newestEditOf, placeBy } from './place.ts';
 import { sight } from './sighting.ts';
 import { snapshotOf, type Snapshot } from './snapshot.ts';
 
@@ -28,11 +28,7 @@ export async function readSnapshotFile(path: string): Promise<Snapshot> {
   }
 
   const elements = [...latest.values()];
-  const place = placeAmong(elements);
-  const base = elements.reduce((time, one) => Math.max(time, Date.parse(one.timestamp) || 0), 0);
-  const tables = elements.filter(({ tags }) => hasTable(tags));
-  return snapshotOf(
-    base,
-    tables.map((element) => sight(element, place)),
-  );
+  const place = placeBy((ref) => latest.get(ref));
+  const tables = elements.filter(({ tags }) => hasTable(tags)).map((one) => sight(one, place));
+  return snapshotOf(newestEditOf(elements), tables);
 }

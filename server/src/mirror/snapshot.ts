@@ -1,6 +1,6 @@
 import type { TableRef } from '@changing-table/core/osm';
 import type { Pool, PoolClient } from 'pg';
-import { selectRows, selectTables } from './rows.ts';
+import { selectTables } from './rows.ts';
 import type { Sighting } from './sighting.ts';
 import { applySightings, recordSnapshot, writeMirror } from './write-mirror.ts';
 
@@ -16,7 +16,6 @@ export interface Snapshot {
 export const MARGIN_MS = 3_600_000;
 
 const BELIEVABLE_LOSS = { tables: 50, share: 0.02 };
-const BATCH = 2000;
 
 export function snapshotOf(base: number, sightings: Sighting[]): Snapshot {
   const listed = new Set(sightings.filter(({ tags }) => tags).map(({ ref }) => ref));
@@ -34,13 +33,8 @@ export async function storeSnapshot(pool: Pool, snapshot: Snapshot, force: boole
     if (snapshotBase && base < snapshotBase.getTime()) {
       throw new Error(`${dated}, before that of the last refresh, ${snapshotBase.toISOString()}`);
     }
-    const sightings = [...(await tombstonesFor(client, snapshot, force)), ...snapshot.sightings];
-    let changed = 0;
-    for (let start = 0; start < sightings.length; start += BATCH) {
-      const batch = sightings.slice(start, start + BATCH);
-      const refs = batch.map(({ ref }) => ref);
-      changed += await applySightings(client, await selectRows(client, refs), batch);
-    }
+    const tombstones = await tombstonesFor(client, snapshot, force);
+    const changed = await applySightings(client, [...tombstones, ...snapshot.sightings]);
     await recordSnapshot(client, base);
     return { tables: listed.size, changed };
   });

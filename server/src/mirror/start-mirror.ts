@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { reasonOf } from '../reason.ts';
 import { createBackOff } from '../upstream/back-off.ts';
-import { followFeed } from './follow.ts';
+import { createFollower } from './follower.ts';
 import type { Mirror } from './mirror.ts';
 import { createPlacer } from './placer.ts';
 import { refreshIfDue } from './refresh.ts';
@@ -52,7 +52,7 @@ function work(mirror: Required<Mirror>): Promise<unknown> {
       failure: 'Cannot refresh the tables',
     },
     {
-      run: () => followFeed(mirror),
+      run: createFollower(mirror),
       everyMs: pollMs,
       firstMs: pollMs,
       longestMs: 8 * pollMs,

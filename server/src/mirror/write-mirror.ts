@@ -1,12 +1,12 @@
-import type { TableRef } from '@changing-table/core/osm';
 import type { Pool, PoolClient } from 'pg';
 import { isServedDifferently, merge } from './merge.ts';
-import { upsertRows } from './rows.ts';
+import { selectRows, upsertRows } from './rows.ts';
 import type { Sighting } from './sighting.ts';
 import { inTransaction } from './transaction.ts';
 
 export interface Progress {
-  revision: number;
+  /** Differs after each diff and each snapshot. */
+  cursor: string;
   /** Null until a diff has followed the last snapshot. */
   sequence: number | null;
   /** Both are null before the first load. */
@@ -16,7 +16,8 @@ export interface Progress {
 
 export async function readProgress(database: Pool | PoolClient): Promise<Progress> {
   const { rows } = await database.query<Progress>(
-    `SELECT revision, sequence, snapshot_base AS "snapshotBase", refreshed_at AS "refreshedAt"
+    `SELECT concat_ws(' ', epoch, refreshes, sequence) AS cursor, sequence,
+       snapshot_base AS "snapshotBase", refreshed_at AS "refreshedAt"
      FROM mirror`,
   );
   if (!rows[0]) throw new Error('The table "mirror" has lost its row');
@@ -42,14 +43,22 @@ export function writeMirror<T>(
   });
 }
 
-/** Merges sightings into the rows selected for them. Gives the number of tables that changed. */
-export async function applySightings(
-  client: PoolClient,
-  stored: Map<TableRef, Sighting>,
-  sightings: Sighting[],
-): Promise<number> {
+const BATCH = 500;
+
+/** Gives the number of tables that changed. */
+export async function applySightings(client: PoolClient, sightings: Sighting[]): Promise<number> {
+  let changed = 0;
+  for (let start = 0; start < sightings.length; start += BATCH) {
+    changed += await applyBatch(client, sightings.slice(start, start + BATCH));
+  }
+  return changed;
+}
+
+async function applyBatch(client: PoolClient, sightings: Sighting[]): Promise<number> {
+  const refs = sightings.map(({ ref }) => ref);
+  const stored = await selectRows(client, refs);
   const merged = new Map(stored);
-  for (const seen of sightings.toSorted((a, b) => a.version - b.version)) {
+  for (const seen of sightings) {
     const row = merge(merged.get(seen.ref), seen);
     if (row) merged.set(row.ref, row);
   }
@@ -74,7 +83,8 @@ export async function recordDiff(client: PoolClient, sequence: number, time: num
 export async function recordSnapshot(client: PoolClient, base: number) {
   await client.query(
     `UPDATE mirror
-     SET ${ADVANCE_TIME}, snapshot_base = $1, sequence = NULL, refreshed_at = written_at`,
+     SET ${ADVANCE_TIME}, snapshot_base = $1, sequence = NULL,
+       refreshes = refreshes + 1, refreshed_at = written_at`,
     [new Date(base)],
   );
 }

@@ -2,6 +2,7 @@ import { FEED_FAULTS } from '@changing-table/dev/osm/known-faults';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { HOUR, SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
+import { eventually } from '../support/a-server.ts';
 
 const aMirror = useMirrors();
 
@@ -149,4 +150,26 @@ test('no change is stored before an as-of time that lacked it, whatever the cloc
   await follow();
   const [removal] = (await read(before)).rows;
   expect(removal.storedAt.getTime()).toBeGreaterThanOrEqual(before.asOf.getTime());
+});
+
+test('a diff that a refresh overtakes is read again, for the tables that the refresh brought', async () => {
+  const { history, faults, mirror, follow, refresh, pass, served, truth, waitingWriters } =
+    await aMirror();
+  // A table that the feed never mentioned, until its removal.
+  const unheardOf = history.addNode(SPOT, TABLE);
+  history.edits.pop();
+  await follow();
+  pass(HOUR);
+  history.remove(unheardOf);
+  faults.lagMs.overpass = HOUR / 2;
+
+  const obstacle = await mirror.pool.connect();
+  await obstacle.query('BEGIN; SELECT FROM mirror FOR UPDATE');
+  const refreshing = refresh();
+  await eventually(waitingWriters).toBe(1);
+  const following = follow();
+  await eventually(waitingWriters).toBe(2);
+  obstacle.release(true);
+  await Promise.all([refreshing, following]);
+  expect(await served()).toEqual(truth());
 });

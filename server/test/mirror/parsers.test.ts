@@ -82,7 +82,7 @@ describe.each([
 test('any tags survive a diff, wherever its chunks are split', async () => {
   const words = fc.string({
     unit: fc.oneof(
-      fc.constantFrom(...'<>&"\'\n\t ;#'),
+      fc.constantFrom(...'<>&"\'\n\t ;#'.split('')),
       fc.string({ unit: 'grapheme', maxLength: 1 }),
     ),
   });

@@ -75,14 +75,14 @@ test('a restored database starts a new epoch', async () => {
 });
 
 test('of two servers one mirrors, and the other takes over when it is killed in mid-diff', async () => {
-  const { env, mirror, history, faults, served, truth } = await aMirror({ hoursAgo: 0 });
+  const { env, mirror, history, faults, requests, served, truth, waitingWriters } = await aMirror();
   async function spawnServer() {
-    const { child, printed } = spawnCommand('start', env);
+    const { child, printed, ended } = spawnCommand('start', env);
     const url = () => /"url":"([^"]+)"/.exec(printed.stdout)?.[1];
     await eventually(url).toBeDefined();
     const versions = async () =>
       (await clientOf(url()).tables()).map(({ osmId, version }) => `${osmId}v${version}`);
-    return { child, versions, mirrors: () => printed.stdout.includes(MIRRORS) };
+    return { child, ended, versions, mirrors: () => printed.stdout.includes(MIRRORS) };
   }
 
   const first = await spawnServer();
@@ -93,20 +93,27 @@ test('of two servers one mirrors, and the other takes over when it is killed in 
   await eventually(second.versions).toEqual(['1v2', '2v1', '3v1']);
   expect(second.mirrors()).toBe(false);
 
-  // So large that its first half is in the database, uncommitted, when the feed goes silent.
-  faults.inject(/osc\.gz/, { hang: 'mid-body' });
+  // The first process gets half of a diff into the database, and then waits for this row.
+  const obstacle = await mirror.pool.connect();
+  await obstacle.query(`BEGIN; SELECT FROM osm_objects WHERE ref = 'node/3' FOR UPDATE`);
   history.remove('node/2');
-  for (let count = 0; count < 49_996; count++) history.addNode(SPOT);
+  history.retag('node/3', { fee: 'no' });
   history.addNode(SPOT, TABLE);
-  await eventually(async () => (await mirror.pool.query(WRITING)).rowCount).toBe(1);
-  expect(await second.versions()).toEqual(['1v2', '2v1', '3v1']);
+  await eventually(waitingWriters).toBe(1);
   first.child.kill('SIGKILL');
-
-  await eventually(second.versions).toEqual(['1v2', '3v1', '50000v1']);
+  await first.ended;
+  expect(await second.versions()).toEqual(['1v2', '2v1', '3v1']);
+  obstacle.release(true);
+  await eventually(second.versions).toEqual(['1v2', '3v2', '4v1']);
   expect(second.mirrors()).toBe(true);
+
+  // The second is killed in turn, with half of a diff downloaded.
+  const third = await spawnServer();
+  faults.inject(/osc\.gz/, { hang: 'mid-body' });
+  requests.length = 0;
+  history.remove('node/3');
+  await eventually(() => requests.at(-1)?.url).toMatch(/^\/planet.*osc\.gz$/);
+  second.child.kill('SIGKILL');
+  await eventually(third.versions).toEqual(['1v2', '4v1']);
   expect(await served()).toEqual(truth());
 }, 180_000);
-
-const WRITING = `SELECT FROM pg_locks JOIN pg_database ON database = pg_database.oid
-  WHERE datname = current_database() AND relation = 'osm_objects'::regclass
-    AND mode = 'RowExclusiveLock'`;

@@ -8,7 +8,7 @@ import { createThrowawayDatabase } from '@changing-table/dev/postgres';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/database/open-database.ts';
 import { createLog } from '../../src/log.ts';
-import { followFeed } from '../../src/mirror/follow.ts';
+import { createFollower } from '../../src/mirror/follower.ts';
 import { createPlacer } from '../../src/mirror/placer.ts';
 import { readMirror } from '../../src/mirror/read-mirror.ts';
 import { refresh } from '../../src/mirror/refresh.ts';
@@ -20,6 +20,9 @@ export const EMPTY_DATABASE =
   'DELETE FROM mirror; DELETE FROM osm_objects; INSERT INTO mirror DEFAULT VALUES';
 export const TABLE = { amenity: 'toilets', changing_table: 'yes' };
 export const SPOT = { lat: 52.5, lon: 13.4 };
+
+const WAITING_FOR_A_ROW = `SELECT FROM pg_stat_activity
+  WHERE datname = current_database() AND wait_event IN ('transactionid', 'tuple')`;
 
 /** Two corners of a building with this centre. */
 export const around = ({ lat, lon }) => [
@@ -98,13 +101,14 @@ export function useMirrors() {
       read,
       pass: (ms) => (time += ms),
       refresh: (options?) => refresh(mirror, options),
-      follow: () => followFeed(mirror),
+      follow: createFollower(mirror),
       place: () => createPlacer(mirror)(),
       truth: () => tablesOf(osm),
       served: async () => {
         const rows = (await read())?.rows.filter(({ place }) => place) ?? [];
         return Object.fromEntries(rows.map((row) => [refOf(row), row.place]));
       },
+      waitingWriters: async () => (await pool.query(WAITING_FOR_A_ROW)).rowCount,
       /** Every stored byte, to show that a refusal changed nothing. */
       dump: async () => [
         (await pool.query('SELECT * FROM mirror')).rows,
