@@ -12,7 +12,7 @@ import {
   startOsm,
   type Osm,
 } from '../support/open-editing.ts';
-import { anyFate, roughRun } from '../support/rough-network.ts';
+import { anyFault, roughRun } from '../support/rough-network.ts';
 
 const [ROUNDS, ANSWERS_A_ROUND] = [25, 40];
 
@@ -47,6 +47,7 @@ const anyPlan = fc.record({
   question: fc.constantFrom('room', 'wheelchair', 'gone'),
   text: awkwardText,
 });
+const anyFate = fc.record({ roll: fc.nat(99), fault: anyFault });
 const anyRival = fc.constantFrom('phone', 'phone', 'parts', 'parts', 'table', 'delete');
 
 function mapPlace({ history }: Osm, { shape, text }, at): TableRef {
@@ -102,7 +103,9 @@ test(
       const weather = {
         late: [] as (() => Promise<unknown>)[],
         fateOf(step: string) {
-          const fate = fates.next().value;
+          const { roll, fault } = fates.next().value;
+          const isWrite = /^(PUT|DELETE) (?!changeset)/.test(step);
+          const fate = roll < (isWrite ? 50 : 12) ? fault : 'fine';
           struck.add(`${fate} ${step}`);
           return fate;
         },
