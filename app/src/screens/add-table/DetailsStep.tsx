@@ -114,6 +114,7 @@ function KindField({ kind, onChange }: Pick<Form, 'kind'> & Pick<Props, 'onChang
         {NEW_PLACE_KINDS.map((value) => (
           <Chip
             key={value}
+            role="radio"
             label={kindText(value) ?? value}
             checked={value === kind}
             onPress={() => onChange({ kind: value })}
