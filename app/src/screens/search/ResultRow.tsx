@@ -1,14 +1,18 @@
 import { whereaboutsOf, type SearchResult } from '@changing-table/core/search/result';
 import Baby from 'lucide-react-native/icons/baby';
 import Building from 'lucide-react-native/icons/building';
+import Download from 'lucide-react-native/icons/download';
 import Earth from 'lucide-react-native/icons/earth';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
+import { Keyboard } from 'react-native';
 import { i18n } from '../../features/language/i18n.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon, type Glyph } from '../../ui/Icon.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/Row.tsx';
+import { useStack } from '../frame/routes.ts';
 import { useSaving } from '../mine/places/use-saving.ts';
 import { useGoTo } from './use-go-to.ts';
 
@@ -22,6 +26,7 @@ const GLYPHS: Record<SearchResult['kind'], Glyph> = {
 };
 
 export function ResultRow({ result }: { result: SearchResult }) {
+  const stack = useStack();
   const goTo = useGoTo();
   const { isSaved, toggle } = useSaving(result);
   const place = result.label;
@@ -33,16 +38,28 @@ export function ResultRow({ result }: { result: SearchResult }) {
       detail={whereaboutsOf(result)}
       onPress={() => goTo(result)}
       actions={
-        <Button
-          variant="link"
-          label={isSaved ? i18n.t('Unsave') : i18n.t('Save place')}
-          aria-label={
-            isSaved
-              ? i18n.t('Unsave: {place}', { place })
-              : i18n.t('Save place: {place}', { place })
-          }
-          onPress={toggle}
-        />
+        <>
+          {result.kind === 'town' && (
+            <IconButton
+              icon={Download}
+              label={i18n.t('Download: {place}', { place })}
+              onPress={() => {
+                Keyboard.dismiss();
+                stack.navigate('City', { town: result });
+              }}
+            />
+          )}
+          <Button
+            variant="link"
+            label={isSaved ? i18n.t('Unsave') : i18n.t('Save place')}
+            aria-label={
+              isSaved
+                ? i18n.t('Unsave: {place}', { place })
+                : i18n.t('Save place: {place}', { place })
+            }
+            onPress={toggle}
+          />
+        </>
       }
     />
   );
