@@ -13,7 +13,7 @@ import { packIntegers } from './integers.ts';
 
 export interface Contents extends Pick<Header, 'kind' | 'epoch' | 'asOf'> {
   /** Neighbours in this list should be neighbours on the map: that packs smallest. */
-  tables: readonly Table[];
+  tables: { length: number; slice: (start: number, end: number) => Table[] };
   removed?: readonly OsmKey[];
 }
 

@@ -8,7 +8,7 @@ import { createBoxReplies } from './boxes.ts';
 import { createChangeLog, DAYS_KEPT } from './change-log.ts';
 import { clockAt } from './clock.ts';
 import { preparePack } from './prepare-pack.ts';
-import { createTableIndex } from './table-index.ts';
+import { createTableIndex, tablesOf } from './table-index.ts';
 
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
 
@@ -47,12 +47,12 @@ export async function openCatalogue(first: MirrorReading) {
   function changesSince(day: string): Contents {
     const keys = changeLog.since(day);
     if (!keys) return { ...stamp, kind: 'start-over', tables: [] };
-    const tables = keys.flatMap((key) => index.get(key) ?? []);
+    const tables = tablesOf(keys.flatMap((key) => index.get(key) ?? []));
     return { ...stamp, kind: 'changes', tables, removed: keys.filter((key) => !index.get(key)) };
   }
 
   async function prepareWorld(): Promise<Cacheable> {
-    const contents: Contents = { ...stamp, kind: 'world', tables: index.all() };
+    const contents: Contents = { ...stamp, kind: 'world', tables: tablesOf(index.all()) };
     const prepared = await preparePack(contents, stamp.version);
     worldIsCurrent = true;
     return prepared;

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pack, type Contents } from '@changing-table/core/wire/pack';
-import { encode } from '../http/encoding.ts';
+import { encodeToKeep } from '../http/encoding.ts';
 import type { Cacheable } from '../http/send-cacheable.ts';
 
 export const PACK_TYPE = 'application/x-ndjson';
@@ -14,8 +14,8 @@ export async function preparePack(contents: Contents, version: string): Promise<
   }
   const bodies = {
     identity: Buffer.concat(lines),
-    br: await encode(lines, 'br'),
-    gzip: await encode(lines, 'gzip'),
+    br: await encodeToKeep(lines, 'br'),
+    gzip: await encodeToKeep(lines, 'gzip'),
   };
   return {
     type: `${PACK_TYPE}; charset=utf-8`,

@@ -4,7 +4,6 @@ import type { Table } from '@changing-table/core/table';
 import RBush, { type BBox } from 'rbush';
 
 export interface Entry extends BBox {
-  table: Table;
   /** The table's JSON after a comma, so that a reply is only a matter of joining bytes. */
   json: Buffer;
 }
@@ -25,20 +24,29 @@ export function createTableIndex() {
 
     const { lat, lon } = table;
     const json = Buffer.from(`,${JSON.stringify(table)}`);
-    const entry = { minX: lon, minY: lat, maxX: lon, maxY: lat, table, json };
+    const entry = { minX: lon, minY: lat, maxX: lon, maxY: lat, json };
     entries.set(ref, entry);
     tree.insert(entry);
   }
 
   return {
     set,
-    get: (key: OsmKey) => entries.get(refOf(key))?.table,
+    get: (key: OsmKey) => entries.get(refOf(key)),
     count: () => entries.size,
     /** Neighbours on the map come together. */
-    all: () => tree.all().map(({ table }) => table),
+    all: () => tree.all(),
     within: (box: Box) =>
-      splitAtDateLine(box).flatMap(([minY, minX, maxY, maxX]) =>
-        tree.search({ minX, minY, maxX, maxY }),
-      ),
+      splitAtDateLine(box)
+        .map(([minY, minX, maxY, maxX]) => tree.search({ minX, minY, maxX, maxY }))
+        .reduce((west, east) => west.concat(east)),
+  };
+}
+
+/** Records are kept only as bytes, which halves their memory, and are read a slice at a time. */
+export function tablesOf(entries: Entry[]) {
+  return {
+    length: entries.length,
+    slice: (start: number, end: number): Table[] =>
+      entries.slice(start, end).map(({ json }) => JSON.parse(json.toString('utf8', 1))),
   };
 }
