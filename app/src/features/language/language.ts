@@ -27,14 +27,14 @@ export function createLanguage(
 
 export function activateFor(
   device: ReturnType<Services['locale']>,
-  chosen?: Pick<Settings, 'language' | 'deviceUnits'>,
+  chosen: Pick<Settings, 'language' | 'deviceUnits'>,
 ) {
   const codeOf = (tag: string) => tag.split('-')[0];
-  const language = [chosen?.language, ...device.languageTags.map(codeOf)].find(isLanguage) ?? 'en';
+  const language = [chosen.language, ...device.languageTags.map(codeOf)].find(isLanguage) ?? 'en';
   const regional = device.languageTags.find((tag) =>
     new RegExp(`^${language}-[A-Z]{2}$`).test(tag),
   );
-  const units: Units = chosen?.deviceUnits && !device.usesMetric ? 'imperial' : 'metric';
+  const units: Units = chosen.deviceUnits && !device.usesMetric ? 'imperial' : 'metric';
   activateLanguage(language, regional);
   return { language, units };
 }
