@@ -211,3 +211,12 @@ test.each([429, 504])(
     expect([await app.ids(), app.tables.store.getState().outage]).toEqual([[100], null]);
   },
 );
+
+test('a store that a background task rebuilt does not read as a world without tables', async () => {
+  const app = await openWithWorld([tableAt(100, MENS)]);
+  await (await openFinding(app.source, app.device)).storage.downloads.erase();
+  app.source.fault = noConnection;
+  app.start();
+  await pass(0);
+  expect(await app.tables.nearest(HOME, DAD)).toMatchObject({ status: 'unavailable' });
+});

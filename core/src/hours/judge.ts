@@ -74,7 +74,8 @@ function judgeIn(region: string, venue: Venue, now: number): Opening {
   while (cursor.getStateString() === before) {
     if (!cursor.advance(limit)) return { state, change: null };
   }
-  if (followsDeviceGap(cursor.getDate())) return { state, change: null };
+  const mayStayClosed = state === 'closed' && cursor.getUnknown();
+  if (mayStayClosed || followsDeviceGap(cursor.getDate())) return { state, change: null };
 
   const then = deviceWallTime(cursor.getDate());
   const daysAhead = Math.floor(then / DAY_MS) - Math.floor(wall / DAY_MS);

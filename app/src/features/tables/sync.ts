@@ -33,6 +33,8 @@ export function createSync({ database, server, store, exclusively, otherTabs }: 
 
   async function catchUp(signal?: AbortSignal): Promise<void> {
     let cursor = await storedCursor(database);
+    // A background task may have written or rebuilt the file.
+    if ((cursor?.asOf ?? null) !== store.getState().asOf) await reload();
     let changes = cursor && (await fetchChanges(server, cursor.asOf, signal));
     const follow = ({ kind, epoch }: Unpacked) => kind === 'changes' && epoch === cursor?.epoch;
 
@@ -40,6 +42,7 @@ export function createSync({ database, server, store, exclusively, otherTabs }: 
       const world = await fetchWorld(server, changes?.epoch, signal);
       await storeWorld(database, world);
       await announce();
+      if (!store.getState().asOf) throw new Error('The world could not be stored.');
       // A cache may have held the world for minutes.
       cursor = world;
       changes = await fetchChanges(server, world.asOf, signal);
@@ -57,8 +60,7 @@ export function createSync({ database, server, store, exclusively, otherTabs }: 
     try {
       await work;
     } catch (error) {
-      // Without the server there is no telling whether the user has since set the clock right.
-      if (!signal?.aborted) conclude(outageOf(error), 0);
+      if (!signal?.aborted) conclude(outageOf(error), store.getState().clockErrorMs);
       throw error;
     }
   }

@@ -79,8 +79,9 @@ export async function openTables(dependencies: Dependencies) {
     /** Rejects if the world is not stored and cannot be fetched now. */
     async whenWorldStored(): Promise<void> {
       if (store.getState().asOf) return;
-      const failure = await sync.world().catch((error: unknown) => error);
-      if (!store.getState().asOf) throw failure ?? new Error('The world could not be stored.');
+      await sync.world().catch((error: unknown) => {
+        if (!store.getState().asOf) throw error;
+      });
     },
   };
 }
