@@ -17,7 +17,11 @@ export async function startBundler(settings: Record<string, string>) {
 
   const port = await getPort();
   const url = `http://127.0.0.1:${port}`;
-  const expo = spawnExpo(DEV_APP, ['start', '--localhost', '--port', String(port)], settings);
+  const expo = spawnExpo(DEV_APP, ['start', '--localhost', '--port', String(port)], {
+    ...settings,
+    // Or the map's code would be bundled only after the address has been announced.
+    EXPO_NO_METRO_LAZY: '1',
+  });
   process.on('exit', () => expo.kill());
   expo.stderr.pipe(process.stderr);
   // Its greeting names an address of its own, which is not the one to open.

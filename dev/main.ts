@@ -65,4 +65,7 @@ async function startAll() {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll());
+// A signal sent to npm alone ends the shell between it and this process, and goes no further.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && void stopAll(), 500).unref();
 await startAll().catch(stopAll);

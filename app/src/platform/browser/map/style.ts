@@ -62,7 +62,10 @@ export function mapStyle({ map: colours, action }: Palette, attempt = 0): StyleS
         path: roads('path', 'track', 'service'),
         street: roads('minor', 'tertiary', 'busway'),
         main: roads('motorway', 'trunk', 'primary', 'secondary'),
-        names: tiles('transportation_name'),
+        names: {
+          ...tiles('transportation_name'),
+          filter: ['!', isOneOf('class', ['rail', 'transit', 'ferry', 'aerialway'])],
+        },
       }),
       places(['suburb', 'quarter', 'village'], 12, 11, 14),
       places(['town'], 13, 8, 14),

@@ -1,0 +1,58 @@
+import { expect, test } from './support/fixtures.ts';
+import { north, table } from './support/places.ts';
+
+const PLACES = [table(1, north(150), 'unisex_toilet', { name: 'Café Linde' })];
+
+test('the page runs no script put into it, and calls no address but its own', async ({
+  page,
+  start,
+  allowErrors,
+}) => {
+  const { osm } = await start(PLACES);
+  allowErrors(/Content Security Policy/);
+  await page.goto('/mine');
+
+  // The stand-in's own port is not among the build's addresses.
+  const outcome = await page.evaluate(async (unlisted) => {
+    const script = document.createElement('script');
+    document.body.append(Object.assign(script, { text: 'window.ran = true' }));
+    const fetched = await fetch(`${unlisted}/unlisted`).then(Boolean, () => false);
+    return { ran: 'ran' in window, fetched };
+  }, osm.url);
+
+  expect(outcome).toEqual({ ran: false, fetched: false });
+  expect(osm.requests.map(({ url }) => url)).not.toContain('/unlisted');
+});
+
+test('a sign-in reply leaves the address bar, and is in no later request', async ({
+  page,
+  start,
+}) => {
+  await start(PLACES);
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url() + JSON.stringify(request.headers())));
+
+  await page.goto('/signed-in?code=the-code&state=unknown');
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+
+  await expect(page).toHaveURL('/');
+  expect(sent.filter((request) => request.includes('the-code'))).toHaveLength(1);
+});
+
+test('a link is copied where the browser has no share sheet', async ({
+  page,
+  context,
+  start,
+  baseURL,
+}) => {
+  await start(PLACES);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
+  await page.goto('/table/node/1');
+
+  await page.getByRole('button', { name: /^Share/ }).click();
+
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${baseURL}/table/node/1`);
+});
