@@ -74,7 +74,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
           {flag && <FlagMarker map={map} {...flag} />}
         </>
       )}
-      {(hasTiles || props.streets) && (
+      {(hasTiles || streets.features.length > 0) && (
         <TileCredit tilesUrl={tilesUrl} bottom={props.coveredBottom} />
       )}
     </div>

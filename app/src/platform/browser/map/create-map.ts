@@ -39,7 +39,7 @@ export function createMap(container: HTMLElement, options: Options): Stop | unde
     options.onViewportChange({ ...pointOf(map.getCenter()), zoom: map.getZoom(), box });
   }
 
-  map.on('style.load', () => {
+  void map.once('style.load', () => {
     for (const colour of [LIGHT.map.grid, DARK.map.grid]) map.addImage(colour, gridSquare(colour));
     options.onReady(map);
   });
