@@ -64,7 +64,7 @@ test('a new version takes over at the next launch, but not under an open tab', a
     writeFile(join(folder, name), (await readFile(join(folder, name), 'utf8')).replace(from, to));
   await edit('index.html', '<body>', '<body data-version="2">');
   await edit('service-worker.js', /(url:"index.html",revision:")/, '$1next');
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
     .toBe('installed');

@@ -1,5 +1,6 @@
 import './page.css';
 import { usesMetricSystem } from 'react-native-localize';
+import { i18n } from '../../features/language/i18n.ts';
 import type { Services } from '../../services.ts';
 import { readConfig, readTilesUrl } from '../config.ts';
 import { openDatabase } from './database.ts';
@@ -24,6 +25,7 @@ export function browserServices(): Services {
   const isInFront = () => document.visibilityState === 'visible';
   // Otherwise the browser may clear unsent answers when the disk runs low.
   void navigator.storage.persist();
+  i18n.on('change', () => (document.documentElement.lang = i18n.locale));
 
   return {
     platform: 'web',
