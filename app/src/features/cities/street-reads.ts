@@ -36,10 +36,15 @@ export async function streetsIn(
 ): Promise<FeatureCollection<LineString, { kind: StreetKind; name: string | null }>> {
   const halves = splitAtDateLine(box).map((half) => half.map((edge) => edge * STEPS_PER_DEGREE));
   const kinds = STREET_KINDS.filter((kind) => zoom >= SHOWN_FROM_ZOOM[kind]).length;
-  const rows = await downloads.query<{ kind: number; name: string | null; path: string }>(
+  const rows = await downloads.query<{
+    id: string;
+    kind: number;
+    name: string | null;
+    path: string;
+  }>(
     `WITH view (south, west, north, east) AS MATERIALIZED (
        SELECT value->>0, value->>1, value->>2, value->>3 FROM json_each(?))
-     SELECT kind, name, path
+     SELECT cell || '/' || number AS id, kind, name, path
      FROM view CROSS JOIN street_cells AS cells CROSS JOIN street_lines AS lines USING (cell)
      WHERE ${overlaps('cells')} AND ${overlaps('lines')} AND kind < ?
      ORDER BY kind, lines.height + lines.width DESC LIMIT ?`,
@@ -47,8 +52,9 @@ export async function streetsIn(
   );
   return {
     type: 'FeatureCollection',
-    features: rows.map(({ kind, name, path }) => ({
+    features: rows.map(({ id, kind, name, path }) => ({
       type: 'Feature',
+      id,
       properties: { kind: STREET_KINDS[kind] ?? 'street', name },
       geometry: { type: 'LineString', coordinates: positionsOf(JSON.parse(path)) },
     })),
