@@ -9,8 +9,10 @@ CREATE TABLE mirror (
   refreshes integer NOT NULL DEFAULT 0,
   -- The rest is null until the first load.
   sequence integer, -- the last diff applied since the last snapshot
-  osm_time timestamptz, -- how far OpenStreetMap has been read, by its own clock
-  snapshot_base timestamptz, -- the same for the last accepted snapshot
+  -- These three are by OpenStreetMap's clock.
+  osm_time timestamptz, -- the newest data taken in; never goes back
+  complete_until timestamptz, -- where the feed resumes while there is no sequence
+  snapshot_base timestamptz, -- of the last accepted snapshot
   refreshed_at timestamptz
 );
 INSERT INTO mirror DEFAULT VALUES;

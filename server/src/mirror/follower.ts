@@ -30,11 +30,11 @@ export function createFollower(mirror: Mirror): () => Promise<void> {
   return async () => {
     let head: FeedState | undefined;
     for (;;) {
-      const { cursor, sequence, snapshotBase } = await readProgress(pool);
-      if (!snapshotBase) return;
+      const { cursor, sequence, completeUntil } = await readProgress(pool);
+      if (!completeUntil) return;
       head ??= await fetchHead(mirror);
       const last =
-        sequence ?? (await findSequenceBefore(mirror, snapshotBase.getTime() - MARGIN_MS, head));
+        sequence ?? (await findSequenceBefore(mirror, completeUntil.getTime() - MARGIN_MS, head));
       // A diff past the head may exist, but can still be rewritten.
       if (last >= head.sequence) return;
 

@@ -61,7 +61,11 @@ async function fetchDifferences(ask: Ask, stored: Summary[]): Promise<Snapshot> 
 
   const { listed } = snapshotOf(base, sightings);
   for (const ref of manifest.keys()) listed.add(ref);
-  return { base, listed, sightings };
+  // One address may be several servers, so only the manifest's own newest edit can date it.
+  const completeUntil = [...stored, ...sightings]
+    .filter(({ ref, version }) => manifest.get(ref)?.version === version)
+    .reduce((newest, { editedAt }) => Math.max(newest, editedAt), 0);
+  return { base, listed, completeUntil, sightings };
 }
 
 function isUpToDate({ ref, version, position, placedAt }: Summary, manifest: Manifest): boolean {

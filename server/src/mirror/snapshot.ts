@@ -8,6 +8,8 @@ import { applySightings, recordSnapshot, writeMirror } from './write-mirror.ts';
 export interface Snapshot {
   base: number;
   listed: Set<TableRef>;
+  /** The list is no older than this. */
+  completeUntil: number;
   /** At least those objects that differ from the stored ones. */
   sightings: Sighting[];
 }
@@ -19,7 +21,7 @@ const BELIEVABLE_LOSS = { tables: 50, share: 0.02 };
 
 export function snapshotOf(base: number, sightings: Sighting[]): Snapshot {
   const listed = new Set(sightings.filter(({ tags }) => tags).map(({ ref }) => ref));
-  return { base, listed, sightings };
+  return { base, listed, completeUntil: base, sightings };
 }
 
 /** Merges a snapshot, or changes nothing and says why. `force` accepts the loss of many tables. */
@@ -35,7 +37,7 @@ export async function storeSnapshot(pool: Pool, snapshot: Snapshot, force: boole
     }
     const tombstones = await tombstonesFor(client, snapshot, force);
     const changed = await applySightings(client, [...tombstones, ...snapshot.sightings]);
-    await recordSnapshot(client, base);
+    await recordSnapshot(client, base, snapshot.completeUntil);
     return { tables: listed.size, changed };
   });
 }

@@ -9,7 +9,8 @@ export interface Progress {
   cursor: string;
   /** Null until a diff has followed the last snapshot. */
   sequence: number | null;
-  /** Both are null before the first load. */
+  /** These are null before the first load. */
+  completeUntil: Date | null;
   snapshotBase: Date | null;
   refreshedAt: Date | null;
 }
@@ -17,7 +18,8 @@ export interface Progress {
 export async function readProgress(database: Pool | PoolClient): Promise<Progress> {
   const { rows } = await database.query<Progress>(
     `SELECT concat_ws(' ', epoch, refreshes, sequence) AS cursor, sequence,
-       snapshot_base AS "snapshotBase", refreshed_at AS "refreshedAt"
+       complete_until AS "completeUntil", snapshot_base AS "snapshotBase",
+       refreshed_at AS "refreshedAt"
      FROM mirror`,
   );
   if (!rows[0]) throw new Error('The table "mirror" has lost its row');
@@ -70,21 +72,24 @@ async function applyBatch(client: PoolClient, sightings: Sighting[]): Promise<nu
 }
 
 /** OpenStreetMap's time can go backwards, and can be ahead of ours. */
-const ADVANCE_TIME = 'osm_time = greatest(osm_time, least($1, written_at))';
+const advance = (column: string) => `${column} = greatest(${column}, least($1, written_at))`;
 
 export async function recordDiff(client: PoolClient, sequence: number, time: number) {
-  await client.query(`UPDATE mirror SET ${ADVANCE_TIME}, sequence = $2`, [
-    new Date(time),
-    sequence,
-  ]);
+  await client.query(
+    `UPDATE mirror SET ${advance('osm_time')}, ${advance('complete_until')}, sequence = $2`,
+    [new Date(time), sequence],
+  );
 }
 
-/** Clearing the sequence makes the follower replay whatever the snapshot may have missed. */
-export async function recordSnapshot(client: PoolClient, base: number) {
+/**
+ * Sends the follower back to replay what a lagging snapshot missed. After an outage or a hole in
+ * the feed it sends it forward, but only as far as the snapshot is proven to reach.
+ */
+export async function recordSnapshot(client: PoolClient, base: number, completeUntil: number) {
   await client.query(
-    `UPDATE mirror
-     SET ${ADVANCE_TIME}, snapshot_base = $1, sequence = NULL,
+    `UPDATE mirror SET ${advance('osm_time')}, snapshot_base = $1,
+       sequence = NULL, complete_until = least($1, greatest(complete_until, $2)),
        refreshes = refreshes + 1, refreshed_at = written_at`,
-    [new Date(base)],
+    [new Date(base), new Date(completeUntil)],
   );
 }

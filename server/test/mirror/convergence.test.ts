@@ -26,6 +26,8 @@ const EDITS = [
   { access: 'private' },
 ];
 
+const LAGS = [0, 0.5, 1.5, 3, 9].map((hours) => hours * HOUR);
+
 const one = (list, n) => list[n % list.length];
 const spot = (n) => ({ lat: (n % 160) - 80, lon: (n % 340) - 170 });
 
@@ -46,6 +48,7 @@ async function aRun() {
     fetch: (url, options) => fetch(url.replace('http://127.0.0.1', server.url), options),
   });
   const refreshes = [];
+  let repeatedAt = 0;
   // node/1 is never edited, as the mirror rightly refuses a world without tables.
   const objects = ['node/2', 'node/3', 'node/4', history.addWay(around(spot(0)))];
   const anObject = (n, type = '') =>
@@ -75,13 +78,18 @@ async function aRun() {
     redraw: (n, m) => history.redraw(anObject(n, 'way'), around(spot(m))),
     moveCorner: (n) => history.move('node/5', { lat: -80, lon: -170 + (n % 9) / 8 }),
     remove: (n) => history.remove(anObject(n)),
-    repeat: (n, m) => feed.repeat(one(history.versions(anObject(n)), m)),
+    repeat(n, m) {
+      if (feed.head() > repeatedAt) feed.repeat(one(history.versions(anObject(n)), m));
+      repeatedAt = feed.head();
+    },
     fault: (n, m) => faults.inject(...one(FAULTS, n), 1 + (m % 2)),
-    lag: (n, m) =>
-      (faults.lagMs[one(['feed', 'overpass', 'api'], n)] = one([0, 0.5, 3, 9], m) * HOUR),
-    pass: (n) => pass(one([0.01, 0.5, 2, 2, 5, 24, 40 * 24], n) * HOUR),
-    refresh: () => world.refresh().catch(() => {}),
-    refreshMeanwhile: () => refreshes.push(steps.refresh()),
+    lag: (n, m) => (faults.lagMs[one(['feed', 'overpass', 'api'], n)] = one(LAGS, m)),
+    pass: (n) => pass(one([2, 2, 5, 5, 24, 40 * 24], n) * HOUR),
+    refresh(n) {
+      faults.lagMs.overpass = one(LAGS, n);
+      return world.refresh().catch(() => {});
+    },
+    refreshMeanwhile: (n) => refreshes.push(steps.refresh(n)),
     async letServerWork() {
       const since = requests.length;
       await until(() => expect(requests.length).toBeGreaterThan(since + 8));
@@ -107,7 +115,7 @@ async function aRun() {
     });
 
   const stop = () => Promise.all([server.stop(), ...refreshes]).then(world.stop);
-  return { ...world, steps, refreshes, expectEqual, stop };
+  return { ...world, steps, refreshes, pass, expectEqual, stop };
 }
 
 /** The feed does not tell when the parts of a way or relation move. */
@@ -118,25 +126,35 @@ const whatTheFeedTells = (tables) =>
 
 const STEPS =
   `addNode addWay addRelation retag retag retag move redraw moveCorner remove remove repeat
-  fault fault lag lag pass pass pass refresh refresh refreshMeanwhile
+  fault fault lag lag pass pass refresh refresh refresh refreshMeanwhile
   letServerWork letServerWork letServerWork letServerWork restart sync sync`.split(/\s+/);
 
 test('whatever happens on the way, the server and a syncing app end equal to OpenStreetMap', async () => {
   const step = fc.tuple(fc.constantFrom(...STEPS), fc.nat(999), fc.nat(999));
+  // Checked after each chapter, since a later refresh would cover up an earlier mistake.
+  const chapter = fc.array(step, { minLength: 8, maxLength: 16 });
   await fc.assert(
-    fc.asyncProperty(fc.noBias(fc.array(step, { minLength: 50, maxLength: 80 })), async (story) => {
-      const run = await aRun();
-      try {
-        for (const [name, n, m] of story) await run.steps[name](n, m);
-        await Promise.all(run.refreshes);
-        run.faults.clear();
-        await run.expectEqual(whatTheFeedTells);
-        await run.refresh();
-        await run.expectEqual((tables) => tables);
-      } finally {
-        await run.stop();
-      }
-    }),
-    { numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
+    fc.asyncProperty(
+      fc.noBias(fc.array(chapter, { minLength: 10, maxLength: 10 })),
+      async (story) => {
+        const run = await aRun();
+        try {
+          for (const steps of story) {
+            for (const [name, n, m] of steps) {
+              await run.steps[name](n, m);
+              if (m % 2) await run.pass(HOUR / 2);
+            }
+            await Promise.all(run.refreshes);
+            run.faults.clear();
+            await run.expectEqual(whatTheFeedTells);
+          }
+          await run.refresh();
+          await run.expectEqual((tables) => tables);
+        } finally {
+          await run.stop();
+        }
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 5), endOnFailure: true },
   );
 }, 600_000);

@@ -101,12 +101,30 @@ test('a refresh carries the follower over a hole in the feed', async () => {
   faults.inject(hole, FEED_FAULTS['a missing diff'][1], Infinity);
   for (let count = 0; count < 4; count++) {
     pass(HOUR);
+    history.addNode(SPOT, TABLE);
     feed.publish();
   }
   await expect(follow()).rejects.toThrow('HTTP 404');
 
   await refresh();
   history.remove('node/2');
+  await follow();
+  expect(await served()).toEqual(truth());
+});
+
+test('a manifest that is older than the reply after it makes the follower skip nothing', async () => {
+  const { history, feed, faults, follow, refresh, pass, served, truth } = await aMirror();
+  let body;
+  faults.inject(/interpreter/, { rewrite: (manifest) => (body = manifest) });
+  await refresh();
+  history.remove('node/2');
+  for (let count = 0; count < 4; count++) {
+    feed.publish();
+    pass(HOUR);
+  }
+
+  faults.inject(/interpreter/, { status: 200, body });
+  await refresh();
   await follow();
   expect(await served()).toEqual(truth());
 });
