@@ -22,7 +22,7 @@ export async function startServer(
 ): Promise<Server> {
   const api = await createApi(settings, log);
   const pool = await openDatabase(settings.databaseUrl, log);
-  const live = startLiveCatalogue(pool, Math.min(1, settings.pollSeconds) * 1000, log);
+  const live = startLiveCatalogue(settings, log);
   const jobs: Pick<Server, 'stop'>[] = [live];
 
   async function stop() {

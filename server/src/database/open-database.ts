@@ -1,25 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-import pg from 'pg';
+import type { Pool } from 'pg';
 import type { Log } from '../log.ts';
 import { reasonOf } from '../reason.ts';
+import { createPool } from './pool.ts';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url).href);
 
 /** A pool on a database that has every migration. End it with `pool.end()`. */
-export async function openDatabase(url: string, log: Log): Promise<pg.Pool> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    application_name: 'changing-table-map',
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-  });
-  // An unheard error event ends the process. The pool hears those of idle connections only; a
-  // borrowed one also fails its next query, which is where the borrower learns of it.
-  pool.on('error', (error) => log.warn({ reason: reasonOf(error) }, 'Lost a database connection'));
-  pool.on('connect', (client) => client.on('error', () => {}));
-
+export async function openDatabase(url: string, log: Log): Promise<Pool> {
+  const pool = createPool(url, log);
   try {
     await migrate(pool, log);
     return pool;
@@ -31,7 +21,7 @@ export async function openDatabase(url: string, log: Log): Promise<pg.Pool> {
   }
 }
 
-async function migrate(pool: pg.Pool, log: Log): Promise<void> {
+async function migrate(pool: Pool, log: Log): Promise<void> {
   const client = await pool.connect();
   try {
     const applied = await runner({

@@ -14,8 +14,14 @@ export async function createApi(
   { rateLimit, trustProxy }: Pick<Settings, 'rateLimit' | 'trustProxy'>,
   log: Log,
 ): Promise<FastifyInstance> {
-  // Fastify's own logger stays off, as its lines hold addresses and queries.
-  const api = Fastify({ logger: false, trustProxy, frameworkErrors: answerError(log) });
+  const api = Fastify({
+    // Fastify's own log lines hold addresses and queries.
+    logger: false,
+    trustProxy,
+    // A phone that loses its signal never closes its connection.
+    connectionTimeout: 90_000,
+    frameworkErrors: answerError(log),
+  });
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError(log));

@@ -1,7 +1,8 @@
+import { buffer } from 'node:stream/consumers';
 import type { Box } from '@changing-table/core/geo';
 import { formatBbox, widenBox } from '@changing-table/core/wire/bbox';
 import { LRUCache } from 'lru-cache';
-import { encode, encodeToKeep, type Encoding } from '../http/encoding.ts';
+import { encode, type Encoding } from '../http/encoding.ts';
 import type { Cacheable } from '../http/send-cacheable.ts';
 import type { TableIndex } from './table-index.ts';
 
@@ -11,7 +12,7 @@ const [OPEN, CLOSE]: [Buffer, Buffer] = [Buffer.from('['), Buffer.from(']')];
 /** The replies to `/tables` for one state of the index. */
 export function createBoxReplies(index: TableIndex, version: string): (box: Box) => Cacheable {
   const kept = new LRUCache<string, Buffer, () => Promise<Buffer>>({
-    max: 2000,
+    max: 1000,
     maxSize: 16_000_000,
     sizeCalculation: (body) => body.length,
     fetchMethod: (_key, _stale, { context: compress }) => compress(),
@@ -28,7 +29,7 @@ export function createBoxReplies(index: TableIndex, version: string): (box: Box)
     const pieces = jsonArray(index.within(box).map(({ json }) => json));
     return key && pieces.length <= MOST_TABLES_KEPT_A_BOX
       ? kept.forceFetch(key, { context: () => encodeToKeep(pieces, encoding) })
-      : encode(pieces, encoding);
+      : encode(pieces, encoding, 'quick');
   }
 
   return (box) => ({
@@ -37,6 +38,11 @@ export function createBoxReplies(index: TableIndex, version: string): (box: Box)
     sharedSeconds: 10,
     body: (encoding) => bodyOf(box, encoding),
   });
+}
+
+async function encodeToKeep(pieces: Buffer[], encoding: Encoding): Promise<Buffer> {
+  const body = encode(pieces, encoding, 'small');
+  return Buffer.isBuffer(body) ? body : buffer(body);
 }
 
 function jsonArray(itemsAfterCommas: Buffer[]): Buffer[] {

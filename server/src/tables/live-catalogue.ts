@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Pool } from 'pg';
+import { createPool } from '../database/pool.ts';
 import type { Log } from '../log.ts';
 import { readMirror, type MirrorStatus } from '../mirror/read-mirror.ts';
 import { reasonOf } from '../reason.ts';
+import type { Settings } from '../settings.ts';
 import { openCatalogue, type Catalogue } from './catalogue.ts';
 
 export interface LiveCatalogue {
@@ -13,7 +14,13 @@ export interface LiveCatalogue {
 }
 
 /** Keeps this process's tables equal to the database's, whichever process writes them. */
-export function startLiveCatalogue(pool: Pool, pauseMs: number, log: Log): LiveCatalogue {
+export function startLiveCatalogue(
+  { databaseUrl, pollSeconds }: Settings,
+  log: Log,
+): LiveCatalogue {
+  // Its own connection never queues behind searches, and is given up soon if it goes silent.
+  const pool = createPool(databaseUrl, log, { max: 1, query_timeout: 10_000 });
+  const pauseMs = Math.min(1, pollSeconds) * 1000;
   const stopping = new AbortController();
   let catalogue: Catalogue | null = null;
   let taken: Pick<MirrorStatus, 'epoch' | 'revision'> | null = null;
@@ -46,7 +53,7 @@ export function startLiveCatalogue(pool: Pool, pauseMs: number, log: Log): LiveC
     }
   }
 
-  const running = keepUp(stopping);
+  const running = keepUp(stopping).finally(() => pool.end());
   return {
     current: () => catalogue,
     reachesDatabase: () => !failing,

@@ -1,6 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pack, type Contents } from '@changing-table/core/wire/pack';
-import { encodeToKeep } from '../http/encoding.ts';
+import { encodeAsRead } from '../http/encoding.ts';
 import type { Cacheable } from '../http/send-cacheable.ts';
 
 export const PACK_TYPE = 'application/x-ndjson';
@@ -14,8 +15,8 @@ export async function preparePack(contents: Contents, version: string): Promise<
   }
   const bodies = {
     identity: Buffer.concat(lines),
-    br: await encodeToKeep(lines, 'br'),
-    gzip: await encodeToKeep(lines, 'gzip'),
+    br: await buffer(encodeAsRead(lines, 'br', 'small')),
+    gzip: await buffer(encodeAsRead(lines, 'gzip', 'small')),
   };
   return {
     type: `${PACK_TYPE}; charset=utf-8`,

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
 import { oldTables, SPOT, TABLE } from '../support/a-mirror.ts';
 import { aWorld, eventually } from '../support/a-server.ts';
 
@@ -49,6 +50,20 @@ test('tables are served while the database is away, and catch up when it is back
     database: 'reachable',
     tables: 4,
   });
+});
+
+test('a database that stops answering shows in the health check', async () => {
+  const { database, startLoaded } = await aWorld(oldTables(3));
+  const server = await startLoaded();
+  const blocker = new pg.Client(database.url);
+  await blocker.connect();
+  onTestFinished(() => blocker.end());
+
+  await blocker.query('BEGIN; LOCK TABLE mirror');
+  await eventually(() => server.json('/health')).toMatchObject({ database: 'unreachable' });
+  expect(await server.tables(MUNICH)).toHaveLength(3);
+  await blocker.query('COMMIT');
+  await eventually(() => server.json('/health')).toMatchObject({ database: 'reachable' });
 });
 
 test('a server starts and serves while OpenStreetMap is down, and shows the stall', async () => {

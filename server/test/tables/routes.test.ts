@@ -78,7 +78,7 @@ test('any box gives exactly the tables in it, at the date line and the poles too
 });
 
 test('every encoding carries the same tables, by box and as the world', async () => {
-  const elements = generateTables(2000, 1);
+  const elements = generateTables(2500, 1);
   const server = await (await aWorld(elements)).startLoaded();
   const all = await server.tables();
   const refs = (tables: typeof all) => tables.map(({ osmId }) => osmId);
