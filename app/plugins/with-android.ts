@@ -5,7 +5,7 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import type { Widget } from 'react-native-android-widget';
-import { ANDROID_WIDGET } from '../src/platform/phone/glance/names.ts';
+import { ANDROID_WIDGET } from '../src/platform/phone/native-names.ts';
 import { LIGHT } from '../src/ui/palette.ts';
 import { navSchemes } from './nav-schemes.ts';
 import { withLauncherShortcut } from './with-launcher-shortcut.ts';

@@ -1,7 +1,7 @@
 import { IOSConfig, withInfoPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { appGroupOf } from '../src/platform/phone/glance/names.ts';
+import { appGroupOf } from '../src/platform/phone/native-names.ts';
 import { navSchemes } from './nav-schemes.ts';
 import { setting } from './with-required-settings.ts';
 

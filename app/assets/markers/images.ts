@@ -1,4 +1,4 @@
-// Written by `npm run images --workspace app`.
+// Written by `npm run images -w app` from drawings 801bff3dfec8.
 export const MARKER_IMAGES: Record<string, number> = {
   green_light: require('./green_light.png'),
   green_selected_light: require('./green_selected_light.png'),

@@ -1,18 +1,12 @@
 import { Resvg } from '@resvg/resvg-js';
 import { DARK, LIGHT } from '../../src/ui/palette.ts';
 import { ICON, logoSvg } from './logo.mts';
-import { MARKERS } from './markers.mts';
+import { markerList, MARKERS } from './markers.mts';
 
 function png(svg: string, pixels: number): Buffer {
   const fitTo = { mode: 'width', value: pixels } as const;
   return new Resvg(svg, { fitTo, font: { loadSystemFonts: false } }).render().asPng();
 }
-
-/** The bundler finds only images whose paths are spelled out. */
-const MARKER_LIST = `// Written by \`npm run images --workspace app\`.
-export const MARKER_IMAGES: Record<string, number> = {
-${MARKERS.map(({ name }) => `  ${name}: require('./${name}.png'),\n`).join('')}};
-`;
 
 /** The contents of app/assets, by path. */
 export function drawAssets(): [path: string, contents: Buffer][] {
@@ -28,7 +22,7 @@ export function drawAssets(): [path: string, contents: Buffer][] {
     ['web/icon-512.png', png(ICON, 512)],
     ['web/icon-192.png', png(ICON, 192)],
     ['web/favicon.png', png(logoSvg({ colour: LIGHT.action, scale: 1 }), 48)],
-    ['markers/images.ts', Buffer.from(MARKER_LIST)],
+    ['markers/images.ts', Buffer.from(markerList())],
     ...markers,
   ];
 }

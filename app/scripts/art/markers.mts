@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { svgOf } from '../../src/platform/phone/art-svg.ts';
 import { imageName, MARKER_SIDE } from '../../src/platform/phone/map/image-name.ts';
 import { DARK, LIGHT } from '../../src/ui/palette.ts';
@@ -17,3 +18,14 @@ export const MARKERS = [LIGHT, DARK].flatMap((palette) => [
   marker(imageName('user', palette), userArt(palette)),
   marker(imageName('flag', palette), flagArt(palette)),
 ]);
+
+/** The bundler finds only images whose paths are spelled out. The digest shows when they are old. */
+export function markerList(): string {
+  const digest = createHash('sha256').update(JSON.stringify(MARKERS)).digest('hex').slice(0, 12);
+  return [
+    `// Written by \`npm run images -w app\` from drawings ${digest}.`,
+    'export const MARKER_IMAGES: Record<string, number> = {',
+    ...MARKERS.map(({ name }) => `  ${name}: require('./${name}.png'),`),
+    '};\n',
+  ].join('\n');
+}

@@ -1,3 +1,4 @@
+const { EXTENSION_SUFFIX } = require('../../src/platform/phone/native-names.ts');
 const { DARK, LIGHT } = require('../../src/ui/palette.ts');
 
 const ROLES = ['surface', 'text', 'muted', 'green', 'warning'];
@@ -7,7 +8,7 @@ module.exports = (app) => ({
   type: 'widget',
   name: 'glance',
   displayName: app.name,
-  bundleIdentifier: '.glance',
+  bundleIdentifier: EXTENSION_SUFFIX,
   // Controls need iOS 18, and asking for the version inside a widget bundle has crashed older ones.
   deploymentTarget: '18.0',
   entitlements: { ...app.ios.entitlements },

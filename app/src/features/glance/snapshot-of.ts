@@ -7,6 +7,7 @@ import { i18n } from '../language/i18n.ts';
 import { titleOf } from '../language/kinds.ts';
 import { directionText, distanceText, type Units } from '../language/measures.ts';
 import { colourText, roomsText } from '../language/rooms.ts';
+import { lockNote } from '../language/visit.ts';
 import { appLink } from './app-link.ts';
 import type { NearestSnapshot } from './snapshot.ts';
 import { timelineOf } from './timeline.ts';
@@ -31,6 +32,7 @@ export function foundSnapshot(lead: Found, circumstances: Circumstances): Neares
     reach: colourText(colour, view),
   };
 
+  const lock = lockNote(table.lock, locked);
   const change = opening.state === 'unknown' ? null : opening.change;
   const changesAt = change ? deviceTime(change.at) : Infinity;
   const isClosedAt = (time: number) => opening.state === (time < changesAt ? 'closed' : 'open');
@@ -54,7 +56,7 @@ export function foundSnapshot(lead: Found, circumstances: Circumstances): Neares
       changesAt,
       obstaclesAt: (time) => [
         ...(isClosedAt(time) ? [i18n.t('Closed')] : []),
-        ...(locked ? [i18n.t('Key needed')] : []),
+        ...(lock?.warns ? [lock.text] : []),
       ],
     }),
   };

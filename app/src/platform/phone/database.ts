@@ -1,9 +1,7 @@
 import { open, type DB } from '@op-engineering/op-sqlite';
 import pLimit from 'p-limit';
 import type { Database } from '../../services.ts';
-
-/** PrivateStorage.swift keeps this folder out of backups. */
-export const DATABASE_FOLDER = 'sqlite';
+import { DATABASE_FOLDER } from './native-names.ts';
 
 export function phoneDatabase(name: string): Database {
   // op-sqlite starts a batch a tick late, so a read would overtake the write that came before it.

@@ -4,7 +4,7 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 import { frameAt, parseSnapshot, type NearestSnapshot } from '../../../features/glance/snapshot.ts';
 import { DARK, LIGHT } from '../../../ui/palette.ts';
 import { AndroidWidget } from './AndroidWidget.tsx';
-import { ANDROID_WIDGET, SNAPSHOT_KEY } from './names.ts';
+import { ANDROID_WIDGET, SNAPSHOT_KEY } from '../native-names.ts';
 
 /** WidgetHostModule.kt. */
 interface WidgetHost {

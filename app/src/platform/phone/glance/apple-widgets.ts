@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { appLink } from '../../../features/glance/app-link.ts';
 import { parseSnapshot, type NearestSnapshot } from '../../../features/glance/snapshot.ts';
 import type { Stop } from '../../../services.ts';
-import { appGroupOf, SNAPSHOT_KEY, TAP_KEY } from './names.ts';
+import { appGroupOf, SNAPSHOT_KEY, TAP_KEY } from '../native-names.ts';
 
 const TAP_LASTS_MS = 2 * 60_000;
 /** Nothing signals a tap, and the control may note it just after the app has come to the front. */

@@ -18,7 +18,9 @@ export function MapView(props: MapViewProps) {
 
   // Neither platform's map says whether its tiles arrive.
   const isOnline = useNetworkState().isInternetReachable !== false;
-  const reportTiles = useEffectEvent(() => props.onTilesChange?.(isOnline));
+  const reportTiles = useEffectEvent(() => {
+    props.onTilesChange?.(isOnline);
+  });
   useEffect(() => reportTiles(), [isOnline]);
 
   return (
