@@ -1,0 +1,22 @@
+/** What Node has and Hermes lacks. Without it, a library that needs any of it fails here too. */
+const LACKING: [owner: object, names: string[]][] = [
+  [globalThis, ['crypto', 'Temporal', 'WebAssembly']],
+  [Array.prototype, ['toSorted']],
+  [
+    Intl,
+    [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  ],
+];
+
+for (const [owner, names] of LACKING) {
+  for (const name of names) Reflect.deleteProperty(owner, name);
+}
