@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { judge } from '../src/hours/judge.ts';
 import { openingOf } from '../src/hours/opening.ts';
+import { readClock } from '../src/hours/wall-clock.ts';
 import { aTable } from './support/a-table.ts';
 import { hasRealData, realData } from './support/real-data.ts';
 
@@ -96,6 +97,16 @@ test('the hour that the device’s own clocks skip gives no wrong answer elsewhe
   expect(on('2027-03-28T01:00-04:00', '20:00-04:00', NEW_YORK)).toEqual(
     until('open', '2027-03-28T04:00-04:00', 0, NEW_YORK),
   );
+});
+
+test.each([
+  ['17:55', '17:55'],
+  ['5:55\u202fPM', '17:55'],
+  ['12:05 AM', '00:05'],
+  ['12:05 pm', '12:05'],
+  ['24:05', '00:05'],
+])('a device that writes the time as %s means %s', (written, meant) => {
+  expect(readClock(`1/7/2027, ${written}`)).toBe(Date.parse(`2027-01-07T${meant}Z`));
 });
 
 test('public holidays count, and are unknown where the regions of a country differ', () => {

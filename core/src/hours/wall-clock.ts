@@ -25,9 +25,15 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
 
 /** To the minute. */
 export function wallTimeAt(instant: number, timeZone: string): WallTime {
-  const numbers = clockOf(timeZone).format(instant).split(/\D+/).map(Number);
-  const [month = NaN, day, year = NaN, hour, minute] = numbers;
-  return Date.UTC(year, month - 1, day, hour, minute);
+  return readClock(clockOf(timeZone).format(instant));
+}
+
+/** On an iPhone the user's 12-hour switch overrides the format that was asked for. */
+export function readClock(text: string): WallTime {
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
+  const afternoon = /PM/i.test(text) ? 12 : 0;
+  const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + afternoon : hour % 24;
+  return Date.UTC(year, month - 1, day, hourOfDay, minute);
 }
 
 /** When the clocks next read this. They read some times twice in autumn, and skip some in spring. */
