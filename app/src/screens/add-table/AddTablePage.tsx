@@ -3,12 +3,11 @@ import { refOf, type TableRef } from '@changing-table/core/osm';
 import { hasTable } from '@changing-table/core/tags/read-table';
 import { useEffect, useState } from 'react';
 import { i18n } from '../../features/language/i18n.ts';
-import { Button } from '../../ui/Button.tsx';
 import { useThanks } from '../answer/use-submit.ts';
 import { useFeatures } from '../frame/features.ts';
+import { LeaveGuard } from '../frame/LeaveGuard.tsx';
 import { useStack, type ScreenProps } from '../frame/routes.ts';
 import { DetailsStep, type Form } from './DetailsStep.tsx';
-import { LeaveGuard } from './LeaveGuard.tsx';
 import { PositionStep } from './PositionStep.tsx';
 import { VenueStep } from './VenueStep.tsx';
 
@@ -16,6 +15,8 @@ type Step =
   | { name: 'position' | 'venue' }
   | { name: 'details'; venue: Venue | null; offered: Venue[] }
   | { name: 'saved'; ref: TableRef };
+
+const PREVIOUS = { position: undefined, venue: 'position', details: 'venue' } as const;
 
 /** Three steps over one form, so that going back a step loses nothing. */
 export function AddTablePage({ route }: ScreenProps<'AddTable'>) {
@@ -38,27 +39,18 @@ export function AddTablePage({ route }: ScreenProps<'AddTable'>) {
     else setStep({ name: 'details', venue, offered });
   }
 
-  const backTo = (name: 'position' | 'venue', label: string) => (
-    <Button variant="link" label={label} onPress={() => setStep({ name })} />
-  );
+  const previous = PREVIOUS[step.name];
   return (
     <>
       {step.name === 'position' && (
         <PositionStep at={at} onMove={setAt} onConfirm={() => setStep({ name: 'venue' })} />
       )}
-      {step.name === 'venue' && (
-        <VenueStep
-          at={at}
-          onChoose={chooseVenue}
-          accessory={backTo('position', i18n.t('Change position'))}
-        />
-      )}
+      {step.name === 'venue' && <VenueStep at={at} onChoose={chooseVenue} />}
       {step.name === 'details' && (
         <DetailsStep
           venue={step.venue}
           form={form}
           onChange={(changes) => setForm({ ...form, ...changes })}
-          accessory={backTo('venue', i18n.t('Change place'))}
           onSave={async (place, table) => {
             const answer = await ('osmId' in place
               ? answers.addToVenue(by, place, table)
@@ -68,7 +60,11 @@ export function AddTablePage({ route }: ScreenProps<'AddTable'>) {
           }}
         />
       )}
-      {Object.values(form).some(Boolean) && <LeaveGuard />}
+      <LeaveGuard
+        title={i18n.t('Discard this table?')}
+        unsaved={Object.values(form).some(Boolean)}
+        onBack={previous && (() => setStep({ name: previous }))}
+      />
     </>
   );
 }

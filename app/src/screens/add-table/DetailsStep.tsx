@@ -5,7 +5,7 @@ import {
   type NewTable,
 } from '@changing-table/core/questions/add-table';
 import { LONGEST_NAME, readPlaceName } from '@changing-table/core/questions/place-name';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../features/language/i18n.ts';
 import { kindText } from '../../features/language/kinds.ts';
@@ -31,10 +31,9 @@ interface Props {
   form: Form;
   onChange: (changes: Form) => void;
   onSave: (place: Venue | { kind: NewPlaceKind; name: string }, table: NewTable) => Promise<void>;
-  accessory: ReactNode;
 }
 
-export function DetailsStep({ venue, form, onChange, onSave, accessory }: Props) {
+export function DetailsStep({ venue, form, onChange, onSave }: Props) {
   const { kind, typedName = '', room, ...amenities } = form;
   const { name, length } = readPlaceName(typedName);
   const [tried, setTried] = useState(false);
@@ -72,7 +71,7 @@ export function DetailsStep({ venue, form, onChange, onSave, accessory }: Props)
   );
   const roomQuestion = i18n.t('Which room is the changing table in?');
   return (
-    <PageScreen title={i18n.t('Add table')} accessory={accessory} footer={footer}>
+    <PageScreen title={i18n.t('Add table')} footer={footer}>
       {venue ? (
         <Text variant="strong" colour="muted">
           {venueTitle(venue)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../features/language/i18n.ts';
 import type { Fix } from '../../services.ts';
 import type { Viewport } from '../../ui/map-view.ts';
+import { useSavedStreets } from '../city/use-saved-streets.ts';
 import { useFeatures } from '../frame/features.ts';
 import { MapCredit } from '../map/MapCredit.tsx';
 
@@ -14,12 +15,14 @@ interface Props {
 }
 
 const BUILDING_ZOOM = 17;
+const CREDIT_HEIGHT = 28;
 
 export function MarkerMap({ at, user, onMove }: Props) {
   const { MapView } = useFeatures().services;
   const [camera, setCamera] = useState({ ...at, zoom: BUILDING_ZOOM });
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [followed, setFollowed] = useState(at);
+  const savedStreets = useSavedStreets(viewport);
 
   if (at !== followed) {
     setFollowed(at);
@@ -36,6 +39,8 @@ export function MarkerMap({ at, user, onMove }: Props) {
         flag={{ ...at, label: i18n.t('The new table'), onDrag: onMove }}
         onViewportChange={setViewport}
         onPress={onMove}
+        coveredBottom={CREDIT_HEIGHT}
+        {...savedStreets}
       />
       <View style={styles.credit}>
         <MapCredit />

@@ -52,7 +52,7 @@ export function PositionStep({ at, onMove, onConfirm }: Props) {
       footer={<Button label={i18n.t('Use this position')} onPress={proceed} />}
     >
       <Text colour="muted">
-        {i18n.t('Where is it? Drag the marker, tap the map or use the arrows.')}
+        {i18n.t('Where is it? Tap the map, hold and drag the marker, or use the arrows.')}
       </Text>
       <Card style={[styles.map, { height: Math.max(200, height - 420) }]}>
         <MarkerMap at={at} user={fix} onMove={onMove} />

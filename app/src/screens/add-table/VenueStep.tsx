@@ -4,7 +4,7 @@ import { refOf } from '@changing-table/core/osm';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback } from 'react';
 import { i18n } from '../../features/language/i18n.ts';
 import { Button } from '../../ui/Button.tsx';
 import { List } from '../../ui/Card.tsx';
@@ -22,11 +22,9 @@ interface Props {
   at: Point;
   /** Null is a place that is not on the map. */
   onChoose: (venue: Venue | null, offered: Venue[]) => void;
-  /** The way back to the step before. */
-  accessory: ReactNode;
 }
 
-export function VenueStep({ at, onChoose, accessory }: Props) {
+export function VenueStep({ at, onChoose }: Props) {
   const { venuesAround } = useFeatures().answers;
   const distanceText = useDistanceText();
   const venues = useRead(useCallback(() => venuesAround(at).catch(() => null), [venuesAround, at]));
@@ -40,7 +38,7 @@ export function VenueStep({ at, onChoose, accessory }: Props) {
     />
   );
   return (
-    <PageScreen title={i18n.t('Add table')} accessory={accessory} footer={addNew}>
+    <PageScreen title={i18n.t('Add table')} footer={addNew}>
       <Section title={i18n.t('Which place is it in?')}>
         {venues === undefined && <Notice title={i18n.t('Looking for places here…')} />}
         {venues === null && (
