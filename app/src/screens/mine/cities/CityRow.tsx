@@ -1,13 +1,9 @@
 import { middleOf } from '@changing-table/core/cities/city-box';
-import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import type { Copy, OfflineCity } from '../../../features/cities/city.ts';
 import { i18n } from '../../../features/language/i18n.ts';
 import { sizeText } from '../../../features/language/measures.ts';
 import { agoText } from '../../../features/language/times.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { Confirm } from '../../../ui/Confirm.tsx';
-import { IconButton } from '../../../ui/IconButton.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { failureText, progressText, tableCountText } from '../../city/city-words.ts';
@@ -18,6 +14,7 @@ import { useFeatures } from '../../frame/features.ts';
 import { reportUnsaved } from '../../frame/report-unsaved.ts';
 import { useShowOnMap } from '../../frame/routes.ts';
 import { useNow } from '../../frame/use-now.ts';
+import { DeleteCityButton } from './DeleteCityButton.tsx';
 
 export function CityRow({ city, name }: { city: OfflineCity; name: string }) {
   const { cities } = useFeatures();
@@ -25,60 +22,56 @@ export function CityRow({ city, name }: { city: OfflineCity; name: string }) {
   const showOnMap = useShowOnMap();
   const { id, bbox, state, copy } = city;
 
-  if (state === 'downloading') {
-    const cancel = (
-      <Button
-        variant="link"
-        label={i18n.t('Cancel')}
-        aria-label={i18n.t('Cancel downloading {name}', { name })}
-        onPress={() => void cities.cancel(id).catch(reportUnsaved)}
-      />
-    );
-    return (
-      <Row title={name} detail={progressText(city.progress)} actions={cancel}>
-        <DownloadBar city={city} />
-      </Row>
-    );
-  }
-
-  const deleteButton = <DeleteButton id={id} name={name} />;
-  if (copy) {
-    return (
-      <Row
-        title={name}
-        detail={<Summary city={city} copy={copy} />}
-        onPress={() => showOnMap({ ...middleOf(bbox), bbox })}
-        actions={deleteButton}
-      >
-        {city.failure && (
-          <Text variant="detail" colour="warning">
-            {i18n.t('Could not refresh. {cause}', { cause: failureText(city) })}
-          </Text>
-        )}
-      </Row>
-    );
-  }
+  // Cancel and Try again are one button, so that it keeps the focus from one to the other.
+  const { link, detail } = {
+    downloading: {
+      detail: progressText(city.progress),
+      link: {
+        label: i18n.t('Cancel'),
+        'aria-label': i18n.t('Cancel downloading {name}', { name }),
+        onPress: () => void cities.cancel(id).catch(reportUnsaved),
+      },
+    },
+    failed: {
+      detail: <Warning text={failureText(city)} />,
+      link: {
+        label: i18n.t('Try again'),
+        'aria-label': i18n.t('Try again to download {name}', { name }),
+        onPress: () => download(city),
+      },
+    },
+    ready: { detail: copy && <Summary city={city} copy={copy} />, link: null },
+  }[state];
 
   return (
     <Row
       title={name}
-      detail={
-        <Text variant="detail" colour="warning">
-          {failureText(city)}
-        </Text>
-      }
+      detail={detail}
+      onPress={copy ? () => showOnMap({ ...middleOf(bbox), bbox }) : undefined}
       actions={
         <>
-          <Button
-            variant="link"
-            label={i18n.t('Try again')}
-            aria-label={i18n.t('Try again to download {name}', { name })}
-            onPress={() => download(city)}
-          />
-          {deleteButton}
+          {link && <Button variant="link" {...link} />}
+          {state !== 'downloading' && <DeleteCityButton id={id} name={name} />}
         </>
       }
-    />
+    >
+      {state === 'downloading' ? (
+        <DownloadBar city={city} />
+      ) : (
+        copy &&
+        city.failure && (
+          <Warning text={i18n.t('Could not refresh. {cause}', { cause: failureText(city) })} />
+        )
+      )}
+    </Row>
+  );
+}
+
+function Warning({ text }: { text: string }) {
+  return (
+    <Text variant="detail" colour="warning">
+      {text}
+    </Text>
   );
 }
 
@@ -94,31 +87,4 @@ function Summary({ city, copy }: { city: OfflineCity; copy: Copy }) {
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-function DeleteButton({ id, name }: { id: string; name: string }) {
-  const { cities } = useFeatures();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon={Trash}
-        label={i18n.t('Delete {name}', { name })}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <Confirm
-          title={i18n.t('Delete {name}?', { name })}
-          detail={i18n.t('Its streets will no longer show offline. Tables and your answers stay.')}
-          confirmLabel={i18n.t('Delete')}
-          cancelLabel={i18n.t('Keep')}
-          onConfirm={() => {
-            setAsking(false);
-            cities.remove(id).catch(reportUnsaved);
-          }}
-          onCancel={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
 }
