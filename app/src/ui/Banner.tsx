@@ -23,7 +23,7 @@ export function Banner({ icon, text, tone = 'plain', children }: Props) {
   }[tone];
   return (
     <View style={[styles.banner, look]}>
-      <View role="status" style={styles.message}>
+      <View role="status" aria-live="polite" style={styles.message}>
         <Icon glyph={icon} colour={ink} size={18} />
         <Text variant="detail" colour={ink} style={styles.text}>
           {text}

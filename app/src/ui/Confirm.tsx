@@ -17,7 +17,12 @@ interface Props {
 export function Confirm({ title, detail, confirmLabel, cancelLabel, onConfirm, onCancel }: Props) {
   const theme = useTheme();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <ScrollView style={{ backgroundColor: theme.scrim }} contentContainerStyle={styles.centre}>
         <Card style={styles.dialog}>
           <Text variant="heading" level={2}>

@@ -19,7 +19,7 @@ export function Notice({ icon, title, detail, children }: Props) {
   const theme = useTheme();
   return (
     <Card>
-      <View role="status" style={styles.message}>
+      <View role="status" aria-live="polite" style={styles.message}>
         {icon ? <IconDisc glyph={icon} /> : <ActivityIndicator aria-hidden color={theme.action} />}
         <Text variant="section" style={styles.centred}>
           {title}
