@@ -41,7 +41,7 @@ export const EVERY_WAY = Object.keys(WAYS) as Way[];
 /** Random towns of over 15,000 people, each as somebody might type it. */
 export async function typedTowns(count: number, seed: number, ways = EVERY_WAY) {
   const towns: Town[] = [];
-  for await (const town of readDump(BUNDLED_DUMP)) if (town.population > 15_000) towns.push(town);
+  for await (const town of readDump(BUNDLED_DUMP, 15_001)) towns.push(town);
   const random = createRandom(seed);
   return Array.from({ length: count }, (): TypedTown => {
     const town = random.pick(towns);

@@ -21,5 +21,5 @@ await importFile('npm run import-addresses -- FILE.osm.pbf', async (pool, path) 
     reported = 0;
     console.error(STEPS[step]);
   });
-  return `Imported ${streets} streets and ${addresses} house numbers.`;
+  return `Imported. Streets: ${streets}. House numbers: ${addresses}.`;
 });

@@ -10,5 +10,5 @@ await importFile('npm run import-places -- cities500.zip', async (pool, path) =>
     reported += PLACES_PER_LINE;
     console.error(`Read ${reported} places`);
   });
-  return `Imported ${count} places.`;
+  return `Imported. Places: ${count}.`;
 });

@@ -10,6 +10,7 @@ import type { Geocoder } from './geocoder.ts';
 
 /** Enough that the best are among them, as the stores do not rank. */
 const CANDIDATES = 200;
+const MOST_WORDS = 6;
 
 interface Dependencies {
   tables: Pick<TablesFeature, 'findByName'>;
@@ -41,23 +42,28 @@ export function createLocalGeocoder({ tables, places, cities }: Dependencies): G
       .map((result, order) => ({ result, order, fit: fitOf(result, key) }))
       .filter(({ fit }) => fit > 0)
       .sort((a, b) => b.fit - a.fit || a.order - b.order)
-      .slice(0, MAX_RESULTS)
-      .map(({ result }) => result);
+      .map(({ result }) => result)
+      .filter(isFirstOfItsTable)
+      .slice(0, MAX_RESULTS);
   }
 
   return {
     async search(text) {
-      // The device holds no house numbers, so "Marienplatz 8, München" is next tried as a street.
-      const street = wordsOf(text.replace(/(\p{L}.*?)[,\d].*/u, '$1')).filter(
-        (word) => !/\d/.test(word),
-      );
-      for (const attempt of new Set([keyOf(text), street.join('')])) {
-        const results = attempt ? await find(attempt) : [];
+      for (const key of attemptsAt(text)) {
+        const results = await find(key);
         if (results.length > 0) return results;
       }
       return [];
     },
   };
+}
+
+/** The device holds no house numbers, so "8 Marienplatz München" comes down to its street. */
+function attemptsAt(text: string): Set<string> {
+  const words = wordsOf(text);
+  const named = words.filter((word) => !/\d/.test(word)).slice(0, MOST_WORDS);
+  const shorter = named.map((_, dropped) => named.slice(0, named.length - dropped));
+  return new Set([words, ...shorter].map((each) => each.join('')).filter(Boolean));
 }
 
 /** The whole name beats its start, which beats any other part of the label. */
@@ -66,4 +72,9 @@ function fitOf({ name, label }: SearchResult, key: string): number {
   if (names.includes(key)) return 3;
   if (names.some((each) => each.startsWith(key))) return 2;
   return spellingsOf(label).some((each) => keyOf(each).includes(key)) ? 1 : 0;
+}
+
+/** A saved table is also among the tables. */
+function isFirstOfItsTable({ tableRef }: SearchResult, at: number, all: SearchResult[]): boolean {
+  return !tableRef || all.findIndex((other) => other.tableRef === tableRef) === at;
 }

@@ -78,7 +78,7 @@ export function createSearch({ geocoder, fallback, network }: Dependencies) {
       if (text.trim() !== before.trim()) searchAfter(DEBOUNCE_MS);
     },
 
-    start(): Stop {
+    start: (): Stop => {
       const stopListening = network.onReconnect(() => {
         const { outcome } = store.getState();
         if (outcome.status === 'searched' && outcome.failure) searchAfter(0);

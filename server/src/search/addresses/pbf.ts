@@ -10,10 +10,23 @@ type Parsed =
   | Exclude<MapObject, { type: 'way' }>
   | (Pick<MapObject, 'id' | 'tags'> & { type: 'way'; refs: number[] });
 
-/** The library throws on a damaged block, which inside a stream would end the process. */
+/** The format's own limit. */
+const LARGEST_BLOCK_BYTES = 32 * 2 ** 20;
+const CHUNK_BYTES = 2 ** 19;
+
+/** On a damaged file the library would buffer it all, or throw where that ends the process. */
 class Parser extends OSMTransform {
+  #bytesSinceBlock = 0;
+
+  override push(block: unknown) {
+    this.#bytesSinceBlock = 0;
+    return super.push(block);
+  }
+
   override _transform(chunk: Buffer, encoding: BufferEncoding, done: TransformCallback) {
     try {
+      if (this.#bytesSinceBlock > LARGEST_BLOCK_BYTES) throw new Error('a block is over 32 MB');
+      this.#bytesSinceBlock += chunk.length;
       super._transform(chunk, encoding, done);
     } catch (error) {
       done(new Error(reasonOf(error)));
@@ -35,7 +48,7 @@ async function* readBlocks(path: string, onProgress?: (share: number) => void) {
       throw new Error(`${path} is not an .osm.pbf file. "osmium cat" converts other formats.`);
     }
     const { size } = await file.stat();
-    const bytes = file.createReadStream({ start: 0 });
+    const bytes = file.createReadStream({ start: 0, highWaterMark: CHUNK_BYTES });
     for await (const block of parse(bytes, path)) {
       yield block.map((each): MapObject =>
         each.type === 'way' ? { ...each, nodes: each.refs } : each,

@@ -27,14 +27,19 @@ export interface Town extends Point {
 
 const COLUMNS = 19;
 const LONGEST_LINE = 50_000;
+const CHUNK_BYTES = 256 * 1024;
+/** Passes over a village in a tenth of the time that reading its line would take. */
+const POPULATION = /^(?:[^\t]*\t){14}(\d+)\t/;
 /** Historical, abandoned and destroyed places. */
 const GONE = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 
 class WrongLine extends Error {}
 
 /** Streams a dump from download.geonames.org, zipped or not. Any line that is wrong ends it. */
-export async function* readDump(path: string): AsyncGenerator<Town> {
-  const bytes = /\.zip$/i.test(path) ? unzip(path) : createReadStream(path);
+export async function* readDump(path: string, leastPopulation = 0): AsyncGenerator<Town> {
+  const bytes = /\.zip$/i.test(path)
+    ? unzip(path)
+    : createReadStream(path, { highWaterMark: CHUNK_BYTES });
   // A failure anywhere in the pipeline is thrown by the loop.
   const lines: AsyncIterable<string> = pipeline(
     bytes,
@@ -45,12 +50,19 @@ export async function* readDump(path: string): AsyncGenerator<Town> {
   try {
     for await (const line of lines) {
       lineNumber++;
+      if (leastPopulation > 0 && Number(POPULATION.exec(line)?.[1]) < leastPopulation) continue;
       const town = line.trim() && parseLine(line);
-      if (town) yield town;
+      if (town && town.population >= leastPopulation) yield town;
     }
   } catch (cause) {
-    const where = cause instanceof WrongLine ? `line ${lineNumber} ` : '';
-    throw new Error(`Cannot read ${path} as a GeoNames dump: ${where}${reasonOf(cause)}`, {
+    const reason =
+      cause instanceof WrongLine
+        ? `line ${lineNumber} ${cause.message}`
+        : reasonOf(cause).replace(
+            'maximum buffer reached',
+            `a line is longer than ${LONGEST_LINE} characters`,
+          );
+    throw new Error(`Cannot read ${path} as a GeoNames dump: ${reason}`, {
       cause,
     });
   }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { countryName, otherCountryNames } from './countries.ts';
-import type { Town } from './dump.ts';
+import { readDump } from './dump.ts';
 import { namesOf } from './names.ts';
 import { townRadiusOf, type NewPlace } from './place.ts';
 import { createSpread, type Spread } from './spread.ts';
@@ -13,16 +13,16 @@ const FEWEST_TOWNS_IN_A_REGION = 3;
 /** Whoever types "New York" or "São Paulo" means the city, though the state has more people. */
 const REGION_DISCOUNT = 30;
 
-/** The towns of that size. With the smallest come the regions and countries that all towns outline. */
+/** A dump's towns of that size. With the smallest come the regions and countries that all towns outline. */
 export async function* placesOf(
-  towns: AsyncIterable<Town>,
+  path: string,
   [least, below]: Populations,
   signal?: AbortSignal,
 ): AsyncGenerator<NewPlace> {
   const [regions, counties] = [await readAreaNames('admin1'), await readAreaNames('admin2')];
   const spreads = new Map<string, Spread>();
 
-  for await (const town of towns) {
+  for await (const town of readDump(path, least)) {
     signal?.throwIfAborted();
     const { name, lat, lon, population, country, regionCode, countyCode } = town;
     const region = `${country}.${regionCode}`;
@@ -30,7 +30,7 @@ export async function* placesOf(
       if (!spreads.has(area)) spreads.set(area, createSpread());
       spreads.get(area)?.add(town);
     }
-    if (population < least || population >= below) continue;
+    if (population >= below) continue;
     yield {
       kind: town.isDistrict ? 'district' : 'town',
       name,

@@ -1,7 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 import { inTransaction } from '../../mirror/transaction.ts';
 import { insertRows } from '../insert-rows.ts';
-import { readDump } from './dump.ts';
 import { placesOf } from './gazetteer.ts';
 import type { NewPlace, Place, PlaceName } from './place.ts';
 
@@ -24,7 +23,7 @@ export function loadPlacesDownTo(
     const loaded = rows[0]?.loaded;
     if (loaded === undefined) return false;
     if (loaded > population) {
-      await insertPlaces(client, placesOf(readDump(path), [population, loaded], signal));
+      await insertPlaces(client, placesOf(path, [population, loaded], signal));
       await finish(client, population, path);
     }
     return true;
@@ -39,7 +38,7 @@ export function importPlaces(
 ): Promise<number> {
   return inTransaction(pool, 'READ COMMITTED', async (client) => {
     await client.query('SELECT FROM places_loaded FOR UPDATE');
-    const places = placesOf(readDump(path), [0, Infinity]);
+    const places = placesOf(path, [0, Infinity]);
     const { firstId, count } = await insertPlaces(client, places, onProgress);
     if (count === 0) throw new Error(`${path} holds no towns.`);
     await client.query(DELETE_REPLACED, [firstId]);

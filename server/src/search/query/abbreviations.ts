@@ -41,6 +41,7 @@ export function keysMeantBy(words: string[]): string[] {
 
 function meaningsOf(word: string, at: number, words: string[]): string[] {
   if (/.str$/.test(word)) return [`${word}asse`, `${word}aat`];
+  if (/.pl$/.test(word)) return [`${word}atz`, `${word}ein`];
   if (words.length === 1) return [word];
   return (at === 0 ? FIRST_WORDS.get(word) : undefined) ?? STREETS.get(word) ?? [word];
 }

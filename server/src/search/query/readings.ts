@@ -25,7 +25,8 @@ const hasNoDigit = (word: string) => !/\d/.test(word);
 
 /** Takes each run of words as the name in turn. The data decide which reading was meant. */
 export function readingsOf(text: string): Reading[] {
-  const words = wordsOf(text).slice(0, MOST_WORDS);
+  // "Marienplatz8" is two words, but the postcode "SW1A" is one.
+  const words = wordsOf(text.replace(/(\p{L}{3})(\d)/gu, '$1 $2')).slice(0, MOST_WORDS);
   return words.flatMap((_, start) =>
     words.slice(start).flatMap((_, extra) => readingsWithName(words, start, start + extra + 1)),
   );
