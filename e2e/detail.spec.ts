@@ -23,7 +23,8 @@ test('the detail tells all that is recorded, and says what is not', async ({ pag
   await expect(detail).toContainText('Recorded as “behind the stairs”.');
   await expect(detail.getByRole('listitem')).toHaveText([
     'Opening hourswhen the park is open',
-    /^Wheelchair entrance: limitedWheelchair toilet: no/,
+    /^Wheelchair: limitedEntrance and rooms/,
+    'Wheelchair toiletNo',
     'Play cornerNot recorded',
     'High chairNo',
     /^Last edited 1 May 2026/,

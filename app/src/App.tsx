@@ -21,7 +21,7 @@ export function App({ services }: { services: Services }) {
         <ErrorBoundary FallbackComponent={FailureScreen}>
           <OpenedApp services={services} />
         </ErrorBoundary>
-        <Toaster position="top-center" visibleToasts={2} />
+        <Toaster position="top-center" visibleToasts={1} />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

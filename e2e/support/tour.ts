@@ -57,6 +57,7 @@ export async function tour(
   const { osm } = await start(PLACES, { BASEMAP: basemap });
   await page.goto('/');
 
+  await expect(button('Route')).toBeVisible();
   await stop('map', row('Old Market'));
   await press('{count, plural, one {# table on this spot} other {# tables on this spot}}', {
     count: 2,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { Text } from './Text.tsx';
 import { floating, RADIUS, READABLE_WIDTH, useTheme } from './theme.ts';
@@ -30,14 +30,14 @@ function Toast({
   return (
     <View style={styles.column}>
       <View role="alert" style={[styles.toast, floating(theme), { backgroundColor: theme.text }]}>
-        <View style={styles.words}>
+        <Pressable tabIndex={-1} onPress={dismiss} style={styles.words}>
           <Text colour="surface">{message}</Text>
           {detail ? (
             <Text variant="detail" colour="surface">
               {detail}
             </Text>
           ) : null}
-        </View>
+        </Pressable>
         {action && (
           <Touchable
             style={styles.action}

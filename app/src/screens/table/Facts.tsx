@@ -8,6 +8,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Toilet from 'lucide-react-native/icons/toilet';
 import { i18n } from '../../features/language/i18n.ts';
 import { dayText } from '../../features/language/times.ts';
 import { feeText, lockNote } from '../../features/language/visit.ts';
@@ -25,6 +26,8 @@ export function Facts({ table }: { table: Table }) {
   const ref = refOf(table);
   const lock = lockNote(table.lock, isLocked(table, hasCentralKey));
   const whichKey = table.lock === 'centralKey' ? i18n.t('Euro or RADAR key') : null;
+  // A café can have a level entrance and a cramped toilet, or the reverse.
+  const isVenue = table.kind !== 'amenity=toilets';
 
   return (
     <Divided>
@@ -33,13 +36,22 @@ export function Facts({ table }: { table: Table }) {
       {table.customersOnly && <Fact icon={ShoppingBag} text={i18n.t('Customers only')} />}
       {table.fee !== null && <Fact icon={Coins} text={feeText(table.fee)} />}
       {table.makeshift && <Fact icon={Info} text={i18n.t('Makeshift surface')} />}
-      <Fact icon={Accessibility} {...wheelchairLines(table)}>
+      <Fact
+        icon={Accessibility}
+        text={i18n.t('Wheelchair: {access}', { access: accessText(table.wheelchair) })}
+        detail={isVenue ? i18n.t('Entrance and rooms') : null}
+      >
         <Button
           variant="link"
           label={i18n.t('Answer wheelchair')}
           onPress={() => contribute({ to: 'wheelchair', ref })}
         />
       </Fact>
+      {isVenue && (
+        <Fact icon={Toilet} text={i18n.t('Wheelchair toilet')}>
+          <Value value={table.toiletWheelchair} />
+        </Fact>
+      )}
       <Fact icon={Blocks} text={i18n.t('Play corner')}>
         <Presence present={table.playCorner} recorded={table.playCornerRecorded} />
       </Fact>
@@ -57,19 +69,17 @@ export function Facts({ table }: { table: Table }) {
   );
 }
 
-function Presence({ present, recorded }: { present: boolean; recorded: boolean }) {
-  if (!recorded) return <Text variant="detail">{i18n.t('Not recorded')}</Text>;
-  return <Text variant="label">{present ? i18n.t('Yes') : i18n.t('No')}</Text>;
+function Value({ value }: { value: Wheelchair | null }) {
+  if (!value) return <Text variant="detail">{i18n.t('Not recorded')}</Text>;
+  return (
+    <Text variant="label">
+      {{ yes: i18n.t('Yes'), limited: i18n.t('Limited'), no: i18n.t('No') }[value]}
+    </Text>
+  );
 }
 
-/** A café can have a level entrance and a cramped toilet, or the reverse. */
-function wheelchairLines({ kind, wheelchair, toiletWheelchair }: Table) {
-  const access = accessText(wheelchair);
-  if (kind === 'amenity=toilets') return { text: i18n.t('Wheelchair: {access}', { access }) };
-  return {
-    text: i18n.t('Wheelchair entrance: {access}', { access }),
-    detail: i18n.t('Wheelchair toilet: {access}', { access: accessText(toiletWheelchair) }),
-  };
+function Presence({ present, recorded }: { present: boolean; recorded: boolean }) {
+  return <Value value={present ? 'yes' : recorded ? 'no' : null} />;
 }
 
 function accessText(access: Wheelchair | null): string {
