@@ -1,6 +1,7 @@
 import { loadSample } from '@changing-table/dev/sample/load-sample';
 import type { Page } from '@playwright/test';
 import { LIGHT } from '../app/src/ui/palette.ts';
+import { authorise, button, choose, closeSheet } from './support/contributor.ts';
 import { expect, test } from './support/fixtures.ts';
 import { goOffline } from './support/offline.ts';
 import { pixelsOf } from './support/pixels.ts';
@@ -13,8 +14,6 @@ const TABLES = [
 ];
 
 const withStreets = async () => ({ BASEMAP: (await loadSample('generated')).basemap });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function search(page: Page, text: string) {
@@ -122,7 +121,7 @@ test('a download cut off by closing the app can be finished from Mine', async ({
   await expect(page.getByText(/^3 tables · \d+ kB/)).toBeVisible();
 });
 
-test('without streets a city says so, and its coverage leads to the closest grey table', async ({
+test('without streets a city says so, and its coverage counts an unsent answer', async ({
   page,
   start,
 }) => {
@@ -141,4 +140,13 @@ test('without streets a city says so, and its coverage leads to the closest grey
   await expect(page.getByText('1 of 3 tables have a room')).toBeVisible();
   await button(page, 'Find one to answer in Berlin').click();
   await expect(page.getByRole('dialog', { name: 'Library' })).toContainText('Room not recorded');
+
+  await button(page, 'Answer room').click();
+  await authorise(page);
+  await choose(page, 'Separate changing room');
+  await page.route('**/api/0.6/**', (route) => route.abort());
+  await button(page, 'Submit').click();
+  await closeSheet(page, 'Library');
+  await openTab(page, 'Mine');
+  await expect(page.getByText('66% answered')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { boxOf, distanceM, wrapLon, type Box, type Point } from '../geo.ts';
 
-export const MAX_CITY_SIDE_M = 50_000;
+const MAX_CITY_SIDE_M = 50_000;
 
 const METRES_PER_DEGREE = distanceM({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
 const MAX_HEIGHT = MAX_CITY_SIDE_M / METRES_PER_DEGREE;

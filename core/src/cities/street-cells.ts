@@ -5,10 +5,10 @@ import { streetLineSchema } from './street-line.ts';
 export const CELL_ZOOM = 12;
 
 /** A city of 50 × 50 km has about 80 cells, and 3,600 where the map ends near the poles. */
-export const MAX_CELLS = 4000;
+const MAX_CELLS = 4000;
 export const MAX_PLAN_BYTES = 250_000;
 
-/** The centre of a capital has about a fifth of these. */
+/** The centre of a capital has about a tenth of these. */
 export const MAX_CELL_LINES = 30_000;
 export const MAX_CELL_BYTES = 4_000_000;
 

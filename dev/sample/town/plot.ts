@@ -40,7 +40,7 @@ export function sidesOf(plot: Plot): Side[] {
 }
 
 /** What lies at least `gap` to the left of the ray: perhaps nothing. */
-export function leftOf(plot: Plot, ray: Ray, gap = 0, street: string | null = null): Plot {
+function leftOf(plot: Plot, ray: Ray, gap = 0, street: string | null = null): Plot {
   const [cos, sin] = [Math.cos(ray.angle), Math.sin(ray.angle)];
   const depthOf = ([x, y]: Spot) => (y - ray.from[1]) * cos - (x - ray.from[0]) * sin - gap;
 

@@ -36,7 +36,7 @@ export interface OfflineCity extends City {
   failure: Outage | null;
 }
 
-export type Town = Pick<SearchResult, 'name' | 'label' | 'lat' | 'lon' | 'bbox'>;
+type Town = Pick<SearchResult, 'name' | 'label' | 'lat' | 'lon' | 'bbox'>;
 
 /** The id follows from the box, so that Munich and München are one city. */
 export function cityOf(town: Town): City {

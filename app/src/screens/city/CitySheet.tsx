@@ -1,3 +1,4 @@
+import { whereaboutsOf } from '@changing-table/core/search/result';
 import Check from 'lucide-react-native/icons/check';
 import Crop from 'lucide-react-native/icons/crop';
 import Download from 'lucide-react-native/icons/download';
@@ -80,7 +81,7 @@ export function CitySheet({ route }: ScreenProps<'City'>) {
 
   const [status, button] = step();
   return (
-    <SheetScreen eyebrow={i18n.t('Offline city')} title={city.label}>
+    <SheetScreen eyebrow={i18n.t('Offline city')} title={town.name} subtitle={whereaboutsOf(town)}>
       <CityContents city={city} size={size()} />
       {city.clipped && (
         <Banner icon={Crop} text={i18n.t('Only the 50 × 50 km around the centre are saved.')} />

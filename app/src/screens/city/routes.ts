@@ -1,10 +1,10 @@
-import type { Town } from '../../features/cities/city.ts';
+import type { SearchResult } from '@changing-table/core/search/result';
 import { CitySheet } from './CitySheet.tsx';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      City: { town: Town };
+      City: { town: SearchResult };
     }
   }
 }
