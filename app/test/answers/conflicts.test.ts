@@ -128,3 +128,18 @@ test('an answer that builds on a failed one waits for it, and another question d
   await app.send();
   expect(app.states()).toEqual(['sent', 'sent', 'sent']);
 });
+
+test('a failed answer that was given again holds up nothing, and is discarded alone', async () => {
+  const osm = await startOsm();
+  const app = await openSignedIn(osm);
+  const { id } = await app.answerMens();
+  osm.faults.inject(/PUT .*node/, { status: 400 });
+  await app.send();
+  await app.answerMens();
+  const mens = app.pin('node/1', osm.tableOf('node/1'))!;
+  await app.answer(app.user(), mens, answerAnotherRoom(mens.tags, 'female_toilet'));
+  await app.send();
+  await app.takeBack(id);
+
+  expect(app.states()).toEqual(['sent', 'sent']);
+});

@@ -3,7 +3,7 @@ import type { Venue } from '@changing-table/core/edits/venues';
 import { refOf } from '@changing-table/core/osm';
 import { addToPlace } from '@changing-table/core/questions/add-table';
 import type { Written } from '../osm/xml.ts';
-import { isPending, sameObject, targetOf, type Answer, type Progress } from './answer.ts';
+import { sameObject, targetOf, type Answer, type Progress } from './answer.ts';
 import type { Answers } from './ledger.ts';
 
 type Changes = Partial<Pick<Answer, 'progress' | 'known' | 'edit' | 'comment' | 'draft'>>;
@@ -32,12 +32,19 @@ export function isDue(answer: Answer, answers: Answers): boolean {
   return progress.state === 'sending';
 }
 
-/** Whether it builds on an earlier answer that may yet be sent. */
-export function isHeldUp(answer: Answer, answers: Answers): boolean {
+/** The last earlier answer that put there something which this one saw. */
+export function basisOf(answer: Answer, answers: Answers): Answer | undefined {
   return answers
     .slice(0, answers.indexOf(answer))
-    .filter((earlier) => isPending(earlier) || earlier.progress.state === 'failed')
-    .some((earlier) => sameObject(earlier, answer) && buildsOn(answer.edit, earlier.edit));
+    .filter((earlier) => sameObject(earlier, answer) && earlier.progress.state !== 'conflict')
+    .filter((earlier) => buildsOn(answer.edit, earlier.edit))
+    .at(-1);
+}
+
+/** Whether it builds on an answer that may yet be sent. */
+export function isHeldUp(answer: Answer, answers: Answers): boolean {
+  const basis = basisOf(answer, answers);
+  return basis !== undefined && basis.progress.state !== 'sent';
 }
 
 /** The write happened. Every answer about a new point now learns its id. */

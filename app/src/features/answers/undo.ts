@@ -1,7 +1,7 @@
-import { buildsOn, reversed } from '@changing-table/core/edits/edit';
+import { reversed } from '@changing-table/core/edits/edit';
 import { sameObject, type Answer } from './answer.ts';
 import type { Answers } from './ledger.ts';
-import { byId, QUEUED } from './queue.ts';
+import { basisOf, byId, QUEUED } from './queue.ts';
 
 export type Stamp = () => Pick<Answer, 'id' | 'createdAt'>;
 
@@ -19,16 +19,11 @@ export function canTakeBack(answer: Answer, answers: Answers): boolean {
 /** The answer and the later ones that would make no sense without it, oldest first. */
 export function withDependants(answer: Answer, answers: Answers): Answer[] {
   const chain = [answer];
-  if (answer.progress.state === 'conflict') return chain;
-  for (const later of answers.slice(answers.indexOf(answer) + 1)) {
-    const counts =
-      sameObject(later, answer) &&
-      later.progress.state !== 'conflict' &&
-      later.undoes === undefined &&
-      canTakeBack(later, answers);
-    if (counts && chain.some(({ edit }) => buildsOn(later.edit, edit))) chain.push(later);
+  for (const later of answers.filter((other) => sameObject(other, answer))) {
+    const basis = basisOf(later, answers);
+    if (basis && chain.includes(basis)) chain.push(later);
   }
-  return chain;
+  return chain.filter((one) => one === answer || (!one.undoes && canTakeBack(one, answers)));
 }
 
 /** Discards what was not written, and queues the reverse of what may have been, newest first. */
