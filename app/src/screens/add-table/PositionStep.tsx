@@ -54,7 +54,7 @@ export function PositionStep({ at, onMove, onConfirm }: Props) {
       <Text colour="muted">
         {i18n.t('Where is it? Tap the map, hold and drag the marker, or use the arrows.')}
       </Text>
-      <Card style={[styles.map, { height: Math.max(200, height - 420) }]}>
+      <Card style={[styles.map, { height: Math.max(200, height * 0.52) }]}>
         <MarkerMap at={at} user={fix} onMove={onMove} />
       </Card>
       <Nudges at={at} user={fix} onMove={onMove} />

@@ -43,7 +43,9 @@ export function SignInSheet({ route }: ScreenProps<'SignIn'>) {
       <Point
         icon={Globe}
         title={i18n.t('Your edits are public')}
-        detail={i18n.t('Anyone can see the place, the time and your user name.')}
+        detail={i18n.t(
+          'Anyone can see the place, the time and your user name. Adding a table also sends the area around it.',
+        )}
       />
       <Point
         icon={LockKeyhole}

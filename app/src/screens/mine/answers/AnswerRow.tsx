@@ -55,8 +55,10 @@ export function AnswerRow({ answer, answers, user, now }: Props) {
           >
             {reason}
           </Text>
-          <NextStep answer={answer} />
-          {takeBack}
+          <View style={styles.buttons}>
+            <NextStep answer={answer} />
+            {takeBack}
+          </View>
         </View>
       )}
     </Row>
@@ -123,5 +125,6 @@ const styles = StyleSheet.create({
     marginTop: -4,
   },
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, maxWidth: '100%' },
   link: { marginHorizontal: -10 },
 });
