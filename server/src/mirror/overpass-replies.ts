@@ -7,6 +7,9 @@ import { sight, type Sighting } from './sighting.ts';
 
 export type Manifest = Map<TableRef, Pick<Sighting, 'version' | 'position'>>;
 
+/** Today's 26,000 tables take about 17 MB with their tags, and 1.1 MB as a manifest. */
+export const MOST_REPLY_BYTES = { json: 256e6, manifest: 32e6 };
+
 const pointSchema = z.object({ lat: z.number(), lon: z.number() });
 const centredSchema = z.object({ center: pointSchema.nullable().default(null) });
 const countSchema = z.object({ type: z.literal('count'), tags: z.object({ total: z.string() }) });

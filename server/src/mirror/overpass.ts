@@ -2,13 +2,11 @@ import { osmTypeSchema, type TableRef } from '@changing-table/core/osm';
 import { TABLE_VALUES } from '@changing-table/core/tags/read-table';
 import { download } from '../upstream/download.ts';
 import type { Mirror } from './mirror.ts';
-import { readManifest, readReply, type Manifest } from './overpass-replies.ts';
+import { MOST_REPLY_BYTES, readManifest, readReply, type Manifest } from './overpass-replies.ts';
 import { selectTables, type Summary } from './rows.ts';
 import { isSameSpot, type Sighting } from './sighting.ts';
 import { MARGIN_MS, snapshotOf, type Snapshot } from './snapshot.ts';
 
-/** Today's 26,000 tables take about 17 MB with their tags, and 1.1 MB as a manifest. */
-export const MOST_REPLY_BYTES = { json: 256e6, manifest: 32e6 };
 const FORMATS = { json: 'json', manifest: 'csv(::type,::id,::version,::lat,::lon,::count)' };
 const TIMEOUT_SECONDS = 180;
 const MOST_IDS = 10_000;
@@ -39,8 +37,7 @@ export async function fetchSnapshot({ pool, settings, signal }: Mirror, url: str
 }
 
 async function fetchAll(ask: Ask): Promise<Snapshot> {
-  const { base, sightings } = await readReply(ask('json', ALL_TABLES));
-  return snapshotOf(base, sightings);
+  return snapshotOf(await readReply(ask('json', ALL_TABLES)));
 }
 
 /** The manifest has no date, so it only says what to ask for: the facts come with a dated reply. */
@@ -55,11 +52,10 @@ async function fetchDifferences(ask: Ask, stored: Summary[]): Promise<Snapshot> 
 
   const unlisted = stored.filter(({ ref }) => !manifest.has(ref)).map(({ ref }) => ref);
   const refs = [...wanted.add(anyListed), ...unlisted].slice(0, MOST_IDS);
-  const { base, sightings } = await readReply(ask('json', selectionOf(refs)));
+  const { base, listed, sightings } = snapshotOf(await readReply(ask('json', selectionOf(refs))));
   const odd = sightings.find((seen) => contradicts(seen, manifest, base));
   if (odd) throw new Error(`Its two replies disagree about ${odd.ref}`);
 
-  const { listed } = snapshotOf(base, sightings);
   for (const ref of manifest.keys()) listed.add(ref);
   // One address may be several servers, so only the manifest's own newest edit can date it.
   const completeUntil = [...stored, ...sightings]

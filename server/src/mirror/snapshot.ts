@@ -19,7 +19,7 @@ export const MARGIN_MS = 3_600_000;
 
 const BELIEVABLE_LOSS = { tables: 50, share: 0.02 };
 
-export function snapshotOf(base: number, sightings: Sighting[]): Snapshot {
+export function snapshotOf({ base, sightings }: Pick<Snapshot, 'base' | 'sightings'>): Snapshot {
   const listed = new Set(sightings.filter(({ tags }) => tags).map(({ ref }) => ref));
   return { base, listed, completeUntil: base, sightings };
 }

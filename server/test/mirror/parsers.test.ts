@@ -5,8 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { MOST_STATE_BYTES, parseState } from '../../src/mirror/feed.ts';
 import { MOST_OBJECT_BYTES, readOsmXml } from '../../src/mirror/osm-xml.ts';
-import { readManifest, readReply } from '../../src/mirror/overpass-replies.ts';
-import { MOST_REPLY_BYTES } from '../../src/mirror/overpass.ts';
+import { MOST_REPLY_BYTES, readManifest, readReply } from '../../src/mirror/overpass-replies.ts';
 import { around, oldTables, SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
 
 const aMirror = useMirrors();

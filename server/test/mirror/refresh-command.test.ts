@@ -66,6 +66,16 @@ test('a file that was saved on Windows gives the same tables', async () => {
   expect(await served()).toEqual(truth());
 });
 
+test('an Overpass reply that was saved elsewhere gives the same tables', async () => {
+  const { history, refresh, served, truth } = await aMirror({ loaded: false });
+  const reply = {
+    osm3s: { timestamp_osm_base: history.view().timestamp },
+    elements: [...oldTables(3), { type: 'count', id: 0, tags: { total: '3' } }],
+  };
+  await refresh({ file: await aFile(`\uFEFF${JSON.stringify(reply)}`, 'export.JSON') });
+  expect(await served()).toEqual(truth());
+});
+
 test('of a file with every version of each object, only the last counts', async () => {
   const { history, refresh, served, truth } = await aMirror({ elements: [], loaded: false });
   history.remove(history.addNode(SPOT, TABLE));
