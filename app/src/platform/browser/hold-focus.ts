@@ -1,5 +1,6 @@
 import { createFocusTrap } from 'focus-trap';
 import type { HoldFocus } from '../../ui/hold-focus.ts';
+import { listen } from './listen.ts';
 
 export const holdFocus: HoldFocus = (view, onEscape) => {
   // In the browser a view is its element.
@@ -14,10 +15,30 @@ export const holdFocus: HoldFocus = (view, onEscape) => {
     preventScroll: true,
     // The backdrop, and a toast's Undo, lie outside.
     allowOutsideClick: true,
-    escapeDeactivates() {
-      onEscape();
-      return false;
-    },
+    escapeDeactivates: false,
   }).activate();
-  return () => void trap.deactivate();
+
+  // A React Native Modal lies outside the app's root, and holds focus by itself.
+  function yieldToModal({ target }: FocusEvent) {
+    if (!(target instanceof Element)) return;
+    if (target.closest('#root')) trap.unpause();
+    else trap.pause();
+  }
+
+  // A Modal closes as Escape is let go, so acting earlier would close one that this press opened.
+  let pressed: string | undefined;
+  function escapeOnRelease(event: KeyboardEvent) {
+    if (event.key !== 'Escape' || pressed !== 'Escape') return;
+    pressed = undefined;
+    event.stopPropagation();
+    onEscape();
+  }
+
+  const stops = [
+    listen(window, 'focusin', yieldToModal, { capture: true }),
+    listen<KeyboardEvent>(element, 'keydown', ({ key }) => (pressed = key)),
+    listen(element, 'keyup', escapeOnRelease),
+    () => trap.deactivate(),
+  ];
+  return () => stops.forEach((stop) => stop());
 };
