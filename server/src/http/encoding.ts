@@ -1,6 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
+import { joinOnTray, returnTray, TRAY_BYTES } from './trays.ts';
 
 export type Encoding = 'br' | 'gzip' | 'identity';
 
@@ -20,9 +21,6 @@ type Effort = keyof typeof EFFORTS;
 
 const PART_BYTES = 256_000;
 
-/** What fits in here is compressed on the spot, in milliseconds, with no stream or new buffer. */
-const workbench = Buffer.alloc(1_000_000);
-
 export function encodingFor(acceptEncoding = ''): Encoding {
   return negotiate(acceptEncoding, ['br', 'gzip', 'identity']) ?? 'identity';
 }
@@ -30,15 +28,13 @@ export function encodingFor(acceptEncoding = ''): Encoding {
 /** The pieces as one body: a short one at once, and a long one as it is read. */
 export function encode(pieces: Buffer[], encoding: Encoding, effort: Effort): Buffer | Readable {
   const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  if (length > workbench.length) return encodeAsRead(pieces, encoding, effort);
-  if (encoding === 'identity') return Buffer.concat(pieces, length);
+  if (length > TRAY_BYTES) return encodeAsRead(pieces, encoding, effort);
 
-  let end = 0;
-  for (const piece of pieces) {
-    workbench.set(piece, end);
-    end += piece.length;
-  }
-  return COMPRESSORS[encoding].now(workbench.subarray(0, end), EFFORTS[effort]);
+  const plain = joinOnTray(pieces);
+  if (encoding === 'identity') return plain;
+  const compressed = COMPRESSORS[encoding].now(plain, EFFORTS[effort]);
+  returnTray(plain);
+  return compressed;
 }
 
 /** Compresses on another thread, and no faster than the result is read. */

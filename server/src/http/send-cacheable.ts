@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import { encodingFor, type Encoding } from './encoding.ts';
+import { returnTray } from './trays.ts';
 
 /** A reply that is the same for everybody. */
 export interface Cacheable {
@@ -24,6 +25,7 @@ export async function sendCacheable(reply: FastifyReply, cacheable: Cacheable) {
 
   const encoding = encodingFor(headers['accept-encoding']);
   const body = await cacheable.body(encoding);
+  reply.raw.once('finish', () => returnTray(body));
   if (encoding !== 'identity') reply.header('content-encoding', encoding);
   return reply.type(cacheable.type).send(body);
 }
