@@ -5,13 +5,14 @@ import type { Database, SqlValue } from '../../services.ts';
 const FILE = '/main.sqlite';
 /** The database, its journal and one to spare. */
 const POOL_SIZE = 3;
-/** Only one tab can have the file open. It keeps it this long, so a burst of reads opens it once. */
 const TURN_MS = 200;
+const IDLE_MS = 1000;
 const TRIES = 25;
 
 let turn: Promise<SAHPoolUtil> | undefined;
 let connection: Connection | undefined;
 let outOfRoom = false;
+let lastUsed = 0;
 
 Object.assign(globalThis, {
   sqlite3ApiConfig: {
@@ -54,17 +55,26 @@ function disconnect() {
   connection = undefined;
 }
 
+/** Closing the file empties SQLite's cache, but an idle tab may be frozen while it holds it. */
+async function mayKeep(lock: string): Promise<boolean> {
+  const { pending = [] } = await navigator.locks.query();
+  return performance.now() - lastUsed < IDLE_MS && !pending.some(({ name }) => name === lock);
+}
+
+/** Only one tab at a time can have the file open. */
 function takeTurn(): Promise<SAHPoolUtil> {
+  const lock = `sqlite:${self.name}`;
   return (turn ??= new Promise((resolve, reject) => {
     navigator.locks
-      .request(`sqlite:${self.name}`, async () => {
+      .request(lock, async () => {
         let pool: SAHPoolUtil | undefined;
         try {
           pool = await openPool();
           // A first start that was cut short leaves a pool too small for a journal.
           await pool.reserveMinimumCapacity(POOL_SIZE);
           resolve(pool);
-          await oneTurn();
+          do await oneTurn();
+          while (await mayKeep(lock));
         } finally {
           turn = undefined;
           disconnect();
@@ -83,6 +93,8 @@ async function connected<Result>(work: (file: Connection) => Result): Promise<Re
     return work((connection ??= new pool.OpfsSAHPoolDb(FILE)));
   } catch (cause) {
     throw outOfRoom ? new Error('SQLITE_FULL: database or disk is full', { cause }) : cause;
+  } finally {
+    lastUsed = performance.now();
   }
 }
 

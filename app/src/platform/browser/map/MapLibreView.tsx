@@ -23,6 +23,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
   const [canDraw, setCanDraw] = useState(true);
   const [attempt, tryTilesAgain] = useReducer((count: number) => count + 1, 0);
   const style = useMemo(() => mapStyle(palette, attempt), [palette, attempt]);
+  const hasStreets = hasTiles || streets.features.length > 0;
   const latest = useEffectEvent(() => ({ ...props, style }));
 
   useEffect(() => {
@@ -50,8 +51,8 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
   // A new style resets what the three effects after it set, so they follow it.
   useEffect(() => void map?.setStyle(style), [map, style]);
   useEffect(() => {
-    map?.setLayoutProperty('grid', 'visibility', hasTiles ? 'none' : 'visible');
-  }, [map, style, hasTiles]);
+    map?.setLayoutProperty('grid', 'visibility', hasStreets ? 'none' : 'visible');
+  }, [map, style, hasStreets]);
   useEffect(() => {
     void map?.getSource<GeoJSONSource>('streets')?.setData(streets);
   }, [map, style, streets]);
@@ -74,9 +75,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
           {flag && <FlagMarker map={map} {...flag} />}
         </>
       )}
-      {(hasTiles || streets.features.length > 0) && (
-        <TileCredit tilesUrl={tilesUrl} bottom={props.coveredBottom} />
-      )}
+      {hasStreets && <TileCredit tilesUrl={tilesUrl} bottom={props.coveredBottom} />}
     </div>
   );
 }
