@@ -5,6 +5,7 @@ import { answerRoom } from '@changing-table/core/questions/room';
 import { readTable } from '@changing-table/core/tags/read-table';
 import { CLIENT_ID } from '@changing-table/dev/client-id';
 import { startStandIn } from '@changing-table/dev/osm/stand-in';
+import { offset } from '@changing-table/dev/sample/offset';
 import { createHash, randomBytes } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { openAccount } from '../../src/features/account/account.ts';
@@ -18,6 +19,22 @@ export const CAFE = { amenity: 'cafe', name: 'Café Linde', changing_table: 'yes
 
 export function node(id: number, tags: Tags = CAFE, at = HOME): OsmElement {
   return { type: 'node', id, version: 1, timestamp: '2026-05-01T10:00:00Z', ...at, tags };
+}
+
+/** A square way around `HOME`, with its corners. */
+export function building(id: number, tags, sideM = 20): OsmElement[] {
+  const half = sideM / 2;
+  const corners = [
+    offset(HOME, -half, -half),
+    offset(HOME, half, -half),
+    offset(HOME, half, half),
+    offset(HOME, -half, half),
+  ].map((corner, index) => node(id * 100 + index, {}, corner));
+  const nodes = [...corners, corners[0]!].map((corner) => corner.id);
+  return [
+    ...corners,
+    { type: 'way', id, version: 1, timestamp: '2026-05-01T10:00:00Z', nodes, tags },
+  ];
 }
 
 /** A stand-in OpenStreetMap, by default with one café whose table has no room yet. */
@@ -126,3 +143,4 @@ export async function openSignedIn(osm: Osm, device = editingDevice()) {
 }
 
 export const noConnection = () => Promise.reject(new TypeError('Failed to fetch'));
+export const never = () => new Promise<never>(() => {});

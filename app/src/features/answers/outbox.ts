@@ -48,10 +48,11 @@ export function createOutbox(
         if (refusal === 'unauthorised') await account.forget(session.token);
 
         const state = byId(await ledger.read(), id)?.progress.state;
+        const mayMend = refusal === 'outdated' || refusal === 'unfit';
+        // A failed close never fails its answer, and a write in doubt is never given up.
         if (state === 'sent') leftOpen.add(id);
         else if (state === 'sending') throw error;
-        else if ((refusal === 'outdated' || refusal === 'unfit') && !retried.has(id))
-          retried.add(id);
+        else if (mayMend && !retried.has(id)) retried.add(id);
         else if (refusal === 'unfit' || refusal === 'rejected') await fail(id, message);
         else throw error;
       }

@@ -83,8 +83,7 @@ export function createSender({ ledger, reader, stamp, graceMs }: SenderParts, wr
 
   return async function step(answer: Answer, answers: Answers): Promise<void> {
     const { id, progress } = answer;
-    if ('changesetId' in progress)
-      await settle(id, progress.changesetId, progress.state === 'sending');
-    else await attempt(answer, answers);
+    if (!('changesetId' in progress)) return attempt(answer, answers);
+    await settle(id, progress.changesetId, progress.state === 'sending');
   };
 }
