@@ -11,7 +11,7 @@ const FIELDS = tableSchema.keyof().options;
 const TYPE_CODES = { node: 0, way: 1, relation: 2 };
 const WHEELCHAIR = [null, 'yes', 'limited', 'no'] as const;
 
-/** The columns of `tables` up to `record`, which leaves out the names of its fields. */
+/** The columns of `tables` from `id` to `record`, which leaves out the names of its fields. */
 export function rowOf(table: Table): SqlValue[] {
   const { lat, lon, room } = table;
   const { x, y } = toGrid(table);

@@ -47,8 +47,8 @@ export async function storedByIds(database: Database, ids: number[]): Promise<Sh
 export function storedByKey(database: Database, key: string, limit: number): Promise<ShownTable[]> {
   return storedWhere(
     database,
-    `id IN (
-      SELECT id FROM tables WHERE search_key IS NOT NULL AND instr(search_key, ?1)
+    `slot IN (
+      SELECT slot FROM tables WHERE search_key IS NOT NULL AND instr(search_key, ?1)
       ORDER BY instr(search_key, ?1), length(search_key) LIMIT ?2)
     ORDER BY instr(search_key, ?1), length(search_key)`,
     [key, limit],

@@ -4,6 +4,9 @@ import type { Unpacked } from '@changing-table/core/wire/unpack';
 import type { Database, Statement } from '../../services.ts';
 import { idOf, rowOf } from './rows.ts';
 
+/** Each commit rewrites most of the index of ids, but reads wait while a transaction runs. */
+const SLICES_PER_COMMIT = 8;
+
 const NO_WORLD = 'NOT EXISTS (SELECT * FROM table_world)';
 
 /**
@@ -13,7 +16,11 @@ const NO_WORLD = 'NOT EXISTS (SELECT * FROM table_world)';
 export async function storeWorld(database: Database, world: Unpacked): Promise<void> {
   const ids = await storeSlices(database, world);
   await database.transaction([
-    ['DELETE FROM tables WHERE id NOT IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]],
+    [
+      `DELETE FROM tables WHERE slot IN (
+        SELECT slot FROM tables WHERE id NOT IN (SELECT value FROM json_each(?)))`,
+      [JSON.stringify(ids)],
+    ],
     ['DELETE FROM table_areas'],
     ['DELETE FROM table_world'],
     [
@@ -44,13 +51,17 @@ export function storeArea(database: Database, area: string, tables: Table[]): Pr
   ]);
 }
 
-/** A transaction for each slice, so that the screen and its reads get their turns in between. */
 async function storeSlices(database: Database, { slices }: Unpacked): Promise<number[]> {
   const ids: number[] = [];
+  const waiting: Statement[] = [];
   for (const tables of slices) {
-    await database.transaction([offer(tables, null)]);
     ids.push(...tables.map(idOf));
+    waiting.push(offer(tables, null));
+    // Any trip to the database gives the screen a turn and, unlike a timer, works in the background.
+    await database.query('SELECT 1');
+    if (waiting.length === SLICES_PER_COMMIT) await database.transaction(waiting.splice(0));
   }
+  await database.transaction(waiting);
   return ids;
 }
 
@@ -58,7 +69,7 @@ function offer(tables: Table[], area: string | null): Statement {
   const rows = tables.map(rowOf);
   const places = rows.map((row) => `(${row.map(() => '?').join()})`).join();
   return [
-    `INSERT INTO tables SELECT *, ? AS area FROM (VALUES ${places})
+    `INSERT INTO tables SELECT NULL, *, ? AS area FROM (VALUES ${places})
       WHERE area IS NULL OR ${NO_WORLD} ON CONFLICT DO NOTHING`,
     [area, ...rows.flat()],
   ];
