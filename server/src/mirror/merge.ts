@@ -19,7 +19,8 @@ function supersede(stored: Sighting, seen: Sighting): Sighting {
 
 /** A way moves with its nodes, and a snapshot may have missed a table: neither raises a version. */
 function reconsider(stored: Sighting, seen: Sighting): Sighting {
-  const { position, placedAt } = seen;
+  const { placedAt } = seen;
+  const position = seen.position ?? stored.position;
   if (placedAt === null || placedAt < (stored.placedAt ?? 0)) return stored;
   if (!stored.tags || !seen.tags) return seen;
   if (!isSameSpot(stored.position, position)) return { ...stored, position, placedAt };

@@ -43,7 +43,9 @@ function parseReply(reply: string) {
   try {
     return replySchema.parse(JSON.parse(reply));
   } catch (cause) {
-    throw new Error('The reply is cut short, or is not JSON from Overpass', { cause });
+    const field = cause instanceof z.ZodError && cause.issues[0]?.path.join('.');
+    const fault = field ? `has no valid "${field}"` : 'is cut short, or is not JSON from Overpass';
+    throw new Error(`The reply ${fault}`, { cause });
   }
 }
 

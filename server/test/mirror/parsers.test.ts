@@ -119,6 +119,11 @@ test.each([
   await expect(follow()).rejects.toThrow(reason);
 });
 
+test('a reply with a base in another form names that field', async () => {
+  const reply = inChunks(REPLY.replace('2026-01-02T03', '2026-01-02 03'));
+  await expect(readReply(reply)).rejects.toThrow('no valid "osm3s.timestamp_osm_base"');
+});
+
 test('entities that a diff declares itself are not expanded', async () => {
   const file = '<!DOCTYPE osmChange [<!ENTITY a "aaaa">]><osmChange generator="&a;"/>';
   await expect(readDiff(inChunks(file))).rejects.toThrow('undefined entity');

@@ -65,6 +65,17 @@ test('a way whose nodes have moved is moved, but not back by a lagging snapshot'
   expect((await served())[way]).toMatchObject({ lat: 2, lon: 2, version: 2 });
 });
 
+test('a snapshot that has lost the centres of its ways hides none of them', async () => {
+  const { history, faults, follow, refresh, served } = await aMirror();
+  const way = history.addWay(around(SPOT), TABLE);
+  await follow();
+  const rewrite = (body) =>
+    String(body).replace('52.5000000\t13.4000000', '\t').replace('"center"', '"lost"');
+  faults.inject(/interpreter/, { rewrite }, 2);
+  await refresh();
+  expect((await served())[way]).toMatchObject(SPOT);
+});
+
 test('a snapshot behind the feed rolls back no edit, deletion or new table', async () => {
   const { history, faults, follow, refresh, pass, served, truth } = await aMirror();
   pass(5 * HOUR);
