@@ -1,6 +1,6 @@
 import type { SearchResult } from '@changing-table/core/search/result';
 
-/** Finds places by text alone: it is never told where the user is. */
+/** Finds places by text, the best first. */
 export interface Geocoder {
   search: (text: string, signal?: AbortSignal) => Promise<SearchResult[]>;
 }

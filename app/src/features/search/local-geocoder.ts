@@ -1,25 +1,29 @@
 import { middleOf } from '@changing-table/core/cities/city-box';
+import { distanceM } from '@changing-table/core/geo';
 import { refOf } from '@changing-table/core/osm';
 import { MAX_RESULTS, spotResult, type SearchResult } from '@changing-table/core/search/result';
 import { keyOf, spellingsOf, wordsOf } from '@changing-table/core/search/text';
 import type { CitiesFeature } from '../cities/cities.ts';
 import { titleOf } from '../language/kinds.ts';
+import type { LocationFeature } from '../location/location.ts';
 import { resultOfPlace, type PlacesFeature } from '../places/places.ts';
 import type { TablesFeature } from '../tables/tables.ts';
 import type { Geocoder } from './geocoder.ts';
 
 /** Enough that the best are among them, as the stores do not rank. */
-const CANDIDATES = 200;
+const CANDIDATES = 500;
+const NEARBY_M = 50_000;
 const MOST_WORDS = 6;
 
 interface Dependencies {
   tables: Pick<TablesFeature, 'findByName'>;
   places: Pick<PlacesFeature, 'store'>;
   cities: Pick<CitiesFeature, 'store' | 'findStreets'>;
+  location?: Pick<LocationFeature, 'store'>;
 }
 
-/** Searches what is on the device. */
-export function createLocalGeocoder({ tables, places, cities }: Dependencies): Geocoder {
+/** Searches what is on the device. Nothing leaves it, so what is nearby can come first. */
+export function createLocalGeocoder({ tables, places, cities, location }: Dependencies): Geocoder {
   async function find(key: string): Promise<SearchResult[]> {
     const candidates = [
       ...places.store.getState().places.map(resultOfPlace),
@@ -38,10 +42,21 @@ export function createLocalGeocoder({ tables, places, cities }: Dependencies): G
         tableRef: refOf(table),
       })),
     ];
+    const { picked, fix } = location?.store.getState() ?? {};
+    const origin = picked ?? fix;
     return candidates
-      .map((result, order) => ({ result, order, fit: fitOf(result, key) }))
+      .map((result) => ({
+        result,
+        fit: fitOf(result, key),
+        metres: origin ? distanceM(origin, result) : 0,
+      }))
       .filter(({ fit }) => fit > 0)
-      .sort((a, b) => b.fit - a.fit || a.order - b.order)
+      .sort(
+        (a, b) =>
+          Number(a.metres > NEARBY_M) - Number(b.metres > NEARBY_M) ||
+          b.fit - a.fit ||
+          a.metres - b.metres,
+      )
       .map(({ result }) => result)
       .filter(isFirstOfItsTable)
       .slice(0, MAX_RESULTS);

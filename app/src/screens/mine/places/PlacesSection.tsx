@@ -40,7 +40,7 @@ function PlaceRow({ place }: { place: SavedPlace }) {
     <Row
       leading={<IconDisc glyph={Bookmark} />}
       title={place.label}
-      detail={nearest && <NearestLine result={nearest} />}
+      detail={<NearestLine result={nearest} />}
       trailing={<Icon glyph={ChevronRight} />}
       onPress={() => stack.navigate('SavedPlace', { place })}
     />

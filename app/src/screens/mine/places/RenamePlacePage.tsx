@@ -1,12 +1,11 @@
 import { lengthOf } from '@changing-table/core/search/text';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { i18n } from '../../../features/language/i18n.ts';
 import { fitLabel, MAX_LABEL_LENGTH } from '../../../features/places/label.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { Confirm } from '../../../ui/Confirm.tsx';
 import { Field } from '../../../ui/Field.tsx';
 import { useFeatures } from '../../frame/features.ts';
+import { LeaveGuard } from '../../frame/LeaveGuard.tsx';
 import { PageScreen } from '../../frame/PageScreen.tsx';
 import { reportUnsaved } from '../../frame/report-unsaved.ts';
 import { useStack, type ScreenProps } from '../../frame/routes.ts';
@@ -17,21 +16,17 @@ export function RenamePlacePage({ route }: ScreenProps<'RenamePlace'>) {
   const stack = useStack();
   const [text, setText] = useState(place.label);
   const [tried, setTried] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const stored = useRef(false);
+  const [saved, setSaved] = useState(false);
   const label = fitLabel(text);
 
-  usePreventRemove(label !== '' && label !== place.label, ({ data: { action } }) =>
-    stored.current ? stack.dispatch(action) : setLeaving(action),
-  );
+  useEffect(() => {
+    if (saved) stack.goBack();
+  }, [saved, stack]);
 
   function save() {
     setTried(true);
     if (!label) return;
-    places.rename(place.id, label).then(() => {
-      stored.current = true;
-      if (stack.isFocused()) stack.goBack();
-    }, reportUnsaved);
+    places.rename(place.id, label).then(() => setSaved(true), reportUnsaved);
   }
 
   return (
@@ -54,15 +49,10 @@ export function RenamePlacePage({ route }: ScreenProps<'RenamePlace'>) {
             : i18n.t('Up to {count} characters.', { count: MAX_LABEL_LENGTH })
         }
       />
-      {leaving && (
-        <Confirm
-          title={i18n.t('Discard the new name?')}
-          confirmLabel={i18n.t('Discard')}
-          cancelLabel={i18n.t('Keep editing')}
-          onConfirm={() => stack.dispatch(leaving)}
-          onCancel={() => setLeaving(null)}
-        />
-      )}
+      <LeaveGuard
+        title={i18n.t('Discard the new name?')}
+        unsaved={!saved && label !== '' && label !== place.label}
+      />
     </PageScreen>
   );
 }

@@ -26,7 +26,6 @@ export function SavedPlaceSheet({ route }: ScreenProps<'SavedPlace'>) {
   const stack = useStack();
   const goTo = useGoTo();
   const remove = useRemovePlace();
-  if (!nearest) return null;
   const table = nearest.status === 'ready' && nearest.lead?.table;
 
   return (
