@@ -19,9 +19,12 @@ export type Pin = Point & { key: string } & (
 export const MAX_PINS = 300;
 
 const MAX_ZOOM = 22;
+/** From here in, only pins that would touch are joined. Further out, the map gets room to show. */
+const WALKING_ZOOM = 13;
 
 // In points on the screen.
-const CLUSTER_RADIUS = 44;
+const PIN_WIDTH = 44;
+const ROOMY_RADIUS = 68;
 const HALF_A_PHONE = 160;
 
 export async function pinsOf(
@@ -30,10 +33,11 @@ export async function pinsOf(
   filters: Filters,
 ): Promise<Pin[]> {
   const zoom = Math.min(MAX_ZOOM, Math.max(0, Math.round(viewport.zoom)));
-  const clusters = cluster(await shown.cellsIn(viewport.box, zoom, filters), zoom);
+  const radius = (zoom < WALKING_ZOOM ? ROOMY_RADIUS : PIN_WIDTH) * 2 ** (zoom - viewport.zoom);
+  const clusters = cluster(await shown.cellsIn(viewport.box, zoom, filters), zoom, radius);
 
   const idsToShow = ({ ids, spread }: Cell) =>
-    ids && (spread < CLUSTER_RADIUS / 2 || zoom >= GRID_ZOOM) ? ids.split(',').map(Number) : [];
+    ids && (spread < PIN_WIDTH / 2 || zoom >= GRID_ZOOM) ? ids.split(',').map(Number) : [];
   const records = await shown.byIds(clusters.flatMap(idsToShow));
 
   return clusters.map((cell): Pin => {
@@ -59,8 +63,8 @@ function clusterPin(cell: Cell, zoom: number): Pin {
   };
 }
 
-/** Joins cells whose pins would touch, and more of them where a large window holds too many. */
-function cluster(cells: Cell[], zoom: number): Cell[] {
+/** Joins cells within the radius, and more of them where a large window holds too many. */
+function cluster(cells: Cell[], zoom: number, radius: number): Cell[] {
   // The fullest gather their neighbours, so that clusters sit on towns.
   const points = [...cells]
     .sort((a, b) => b.count - a.count)
@@ -72,14 +76,14 @@ function cluster(cells: Cell[], zoom: number): Cell[] {
   const groups = new Supercluster<{ cells: Cell[] }, { cells: Cell[] }>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_RADIUS,
+    radius,
     reduce: (group, other) => (group.cells = [...group.cells, ...other.cells]),
   })
     .load(points)
     .getClusters([-180, -90, 180, 90], zoom);
 
   const clusters = groups.map(({ properties }) => merge(properties.cells));
-  return clusters.length > MAX_PINS ? cluster(clusters, zoom - 1) : clusters;
+  return clusters.length > MAX_PINS ? cluster(clusters, zoom, radius * 2) : clusters;
 }
 
 function merge(cells: Cell[]): Cell {
