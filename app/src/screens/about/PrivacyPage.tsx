@@ -35,7 +35,7 @@ export function PrivacyPage() {
           />
           <Row
             title={i18n.t('Offline cities')}
-            detail={i18n.t('Our server sees which city you download.')}
+            detail={i18n.t('Our server sees which city is downloaded or refreshed.')}
           />
           <Row
             title={i18n.t('Routes')}
