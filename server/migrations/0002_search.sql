@@ -19,7 +19,7 @@ CREATE TABLE place_names (
   key text COLLATE "C" NOT NULL,
   spellings text[] NOT NULL,
   weight real NOT NULL,
-  place integer NOT NULL -- no foreign key: checking one would double the time of a load
+  place integer NOT NULL -- no foreign key, as checking each row would slow a load
 );
 CREATE INDEX ON place_names (key);
 -- Gives the weightiest names with a prefix at once, however many share it.
@@ -45,8 +45,15 @@ CREATE INDEX ON sites (left(key, 2), number_key, weight DESC, key, lat, lon);
 CREATE INDEX ON sites (imported, source);
 
 -- One row each: how far the two background jobs have come.
-CREATE TABLE places_loaded (down_to_population double precision NOT NULL);
-INSERT INTO places_loaded VALUES ('Infinity');
+CREATE TABLE places_loaded (
+  down_to_population double precision NOT NULL,
+  imported_countries text[] NOT NULL -- the first load leaves these alone
+);
+INSERT INTO places_loaded VALUES ('Infinity', '{}');
 
-CREATE TABLE tables_indexed (epoch text NOT NULL, revision integer NOT NULL, tag_rules integer NOT NULL);
+CREATE TABLE tables_indexed (
+  epoch text NOT NULL,
+  revision integer NOT NULL,
+  tag_rules integer NOT NULL
+);
 INSERT INTO tables_indexed VALUES ('', 0, 0);

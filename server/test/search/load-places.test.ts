@@ -54,6 +54,13 @@ test('a dump replaces the countries that it covers and keeps the others, also af
   expect(await towns()).toBe(15);
 });
 
+test('a country imported before the first start is kept, and the world loads around it', async () => {
+  await importPlaces(search.pool, await aFile('DE.txt', DUMP));
+  await load(0);
+  expect(await search.labels('Hamburg')).toEqual([]);
+  expect(await towns()).toBe(15);
+});
+
 test.each([
   ['cut in the middle of a line', DUMP.slice(0, -40), 'line 2 has 12 of the 19'],
   ['with a decimal comma', DUMP + dumpLine('Au', { lat: '48,5' }), '"48,5" for its latitude'],

@@ -12,7 +12,7 @@ import { searchDatabase } from '../../src/search/search-database.ts';
 
 const EMPTY = `
   DELETE FROM places; DELETE FROM place_names; DELETE FROM sites;
-  UPDATE places_loaded SET down_to_population = 'Infinity'`;
+  UPDATE places_loaded SET down_to_population = 'Infinity', imported_countries = '{}'`;
 
 /** One database for a test file, which holds just these places at the start of each test. */
 export function useSearch(places: string | null = TINY_PLACES) {

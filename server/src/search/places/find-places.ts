@@ -8,6 +8,8 @@ import type { Reading } from '../query/readings.ts';
 import { countryKeys } from './countries.ts';
 import type { Place, PlaceName } from './place.ts';
 
+const MOST_NAMESAKES = 5;
+
 type Row = Place & PlaceName;
 
 /** The places that some words stand for, the likeliest first. */
@@ -34,7 +36,8 @@ export async function findPlaces(pool: Pool, readings: Reading[]) {
       known.get(words.join(' ')) ??
       splitsOf(words)
         .flatMap(([key, area]) => (byKey.get(key) ?? []).filter(liesIn({ area, leads: true })))
-        .sort((a, b) => b.weight - a.weight);
+        .sort((a, b) => b.weight - a.weight)
+        .slice(0, MOST_NAMESAKES);
     known.set(words.join(' '), places);
     return places;
   };
@@ -77,9 +80,20 @@ function splitsOf(words: string[]): [key: string, rest: string[]][] {
 
 /** "Texas", "TX" and "USA" for one Paris. */
 function liesIn(reading: Pick<Reading, 'area' | 'leads'>) {
-  return ({ name, county, region, region_code, country }: Place) =>
-    reading.area.length === 0 ||
-    namesArea(reading, [...allKeysOf(name, county, region, region_code), ...countryKeys(country)]);
+  return (place: Place) => reading.area.length === 0 || namesArea(reading, areaKeysOf(place));
+}
+
+/** A long text asks about each Santa Maria dozens of times. */
+const areaKeys = new WeakMap<Place, string[]>();
+
+function areaKeysOf(place: Place): string[] {
+  const { name, county, region, region_code, country } = place;
+  const keys = areaKeys.get(place) ?? [
+    ...allKeysOf(name, county, region, region_code),
+    ...countryKeys(country),
+  ];
+  areaKeys.set(place, keys);
+  return keys;
 }
 
 /** "München" for Schwabing. */

@@ -1,36 +1,40 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { countryName, otherCountryNames } from './countries.ts';
-import { readDump } from './dump.ts';
+import { BUNDLED_DUMP, readDump, type Town } from './dump.ts';
 import { namesOf } from './names.ts';
 import { townRadiusOf, type NewPlace } from './place.ts';
 import { createSpread, type Spread } from './spread.ts';
 
-/** From the first population up to, but not including, the second. */
-export type Populations = readonly [least: number, below: number];
+interface Selection {
+  leastPopulation?: number;
+  isWanted?: (town: Pick<Town, 'country' | 'population'>) => boolean;
+  signal?: AbortSignal;
+}
 
 const FEWEST_TOWNS_IN_A_REGION = 3;
 /** Whoever types "New York" or "São Paulo" means the city, though the state has more people. */
 const REGION_DISCOUNT = 30;
 
-/** A dump's towns of that size. With the smallest come the regions and countries that all towns outline. */
+/** A dump's towns. With the smallest come the regions and countries that all towns outline. */
 export async function* placesOf(
   path: string,
-  [least, below]: Populations,
-  signal?: AbortSignal,
+  { leastPopulation = 0, isWanted = () => true, signal }: Selection = {},
 ): AsyncGenerator<NewPlace> {
   const [regions, counties] = [await readAreaNames('admin1'), await readAreaNames('admin2')];
   const spreads = new Map<string, Spread>();
 
-  for await (const town of readDump(path, least)) {
+  for await (const town of readDump(path, leastPopulation)) {
     signal?.throwIfAborted();
-    const { name, lat, lon, population, country, regionCode, countyCode } = town;
+    const { name, lat, lon, population, country, countyCode } = town;
+    // Vietnam's region codes have passed to other provinces since the bundled dump was made.
+    const regionCode = path === BUNDLED_DUMP && country === 'VN' ? '' : town.regionCode;
     const region = `${country}.${regionCode}`;
-    for (const area of least === 0 ? [country, region] : []) {
+    for (const area of leastPopulation === 0 ? [country, region] : []) {
       if (!spreads.has(area)) spreads.set(area, createSpread());
       spreads.get(area)?.add(town);
     }
-    if (population >= below) continue;
+    if (!isWanted(town)) continue;
     yield {
       kind: town.isDistrict ? 'district' : 'town',
       name,
@@ -45,11 +49,14 @@ export async function* placesOf(
     };
   }
 
+  if (leastPopulation === 0 && spreads.size === 0) throw new Error(`${path} holds no towns.`);
+
   for (const [area, spread] of spreads) {
     const { towns, population, ...circle } = spread.total();
     const country = area.slice(0, 2);
     const name = area === country ? countryName(country) : regions.get(area);
-    if (!name || towns < FEWEST_TOWNS_IN_A_REGION) continue;
+    if (!name || towns < FEWEST_TOWNS_IN_A_REGION || !isWanted({ country, population: 0 }))
+      continue;
     const otherNames = area === country ? otherCountryNames(country) : [];
     yield {
       kind: 'region',

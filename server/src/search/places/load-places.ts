@@ -13,19 +13,27 @@ const NAMES_PER_BATCH = 2000;
  */
 export function loadPlacesDownTo(
   pool: Pool,
-  population: number,
+  leastPopulation: number,
   { path, signal }: { path: string; signal?: AbortSignal },
 ): Promise<boolean> {
   return inTransaction(pool, 'READ COMMITTED', async (client) => {
-    const { rows } = await client.query<{ loaded: number }>(
-      'SELECT down_to_population AS loaded FROM places_loaded FOR UPDATE SKIP LOCKED',
-    );
-    const loaded = rows[0]?.loaded;
-    if (loaded === undefined) return false;
-    if (loaded > population) {
-      await insertPlaces(client, placesOf(path, [population, loaded], signal));
-      await finish(client, population, path);
-    }
+    const { rows } = await client.query<{
+      down_to_population: number;
+      imported_countries: string[];
+    }>('SELECT * FROM places_loaded FOR UPDATE SKIP LOCKED');
+    const [loaded] = rows;
+    if (!loaded) return false;
+    if (loaded.down_to_population <= leastPopulation) return true;
+
+    const places = placesOf(path, {
+      leastPopulation,
+      signal,
+      isWanted: ({ population, country }) =>
+        population < loaded.down_to_population && !loaded.imported_countries.includes(country),
+    });
+    await insertPlaces(client, places);
+    await client.query('UPDATE places_loaded SET down_to_population = $1', [leastPopulation]);
+    await client.query(ANALYSE);
     return true;
   });
 }
@@ -38,19 +46,25 @@ export function importPlaces(
 ): Promise<number> {
   return inTransaction(pool, 'READ COMMITTED', async (client) => {
     await client.query('SELECT FROM places_loaded FOR UPDATE');
-    const places = placesOf(path, [0, Infinity]);
-    const { firstId, count } = await insertPlaces(client, places, onProgress);
-    if (count === 0) throw new Error(`${path} holds no towns.`);
+    const { firstId, count } = await insertPlaces(client, placesOf(path), onProgress);
     await client.query(DELETE_REPLACED, [firstId]);
-    await finish(client, 0, path);
+    await client.query(RECORD_IMPORTED, [firstId]);
+    await client.query(ANALYSE);
     return count;
   });
 }
 
+const ANALYSE = 'ANALYZE places, place_names';
+const NEW_COUNTRIES = 'SELECT DISTINCT country FROM places WHERE id >= $1';
+
+const RECORD_IMPORTED = `
+  UPDATE places_loaded
+  SET imported_countries = ARRAY(SELECT unnest(imported_countries) UNION ${NEW_COUNTRIES})`;
+
 const DELETE_REPLACED = `
   WITH replaced AS (
     DELETE FROM places
-    WHERE id < $1 AND country = ANY (ARRAY(SELECT DISTINCT country FROM places WHERE id >= $1))
+    WHERE id < $1 AND country = ANY (ARRAY(${NEW_COUNTRIES}))
     RETURNING id
   )
   DELETE FROM place_names USING replaced WHERE place = replaced.id`;
@@ -82,11 +96,4 @@ async function insertPlaces(
   }
   await flush();
   return { firstId, count };
-}
-
-async function finish(client: PoolClient, population: number, path: string): Promise<void> {
-  const { rowCount } = await client.query('SELECT FROM places LIMIT 1');
-  if (population === 0 && rowCount === 0) throw new Error(`${path} holds no towns.`);
-  await client.query('UPDATE places_loaded SET down_to_population = $1', [population]);
-  await client.query('ANALYZE places, place_names');
 }

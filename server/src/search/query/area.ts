@@ -1,16 +1,15 @@
 import type { Reading } from './readings.ts';
 
-/** Whether the words are all names from this list. The last may still be unfinished. */
+/** Whether the area's words are all names with these keys. After the name, the last may be unfinished. */
 export function namesArea(
   { area, leads }: Pick<Reading, 'area' | 'leads'>,
   keys: string[],
 ): boolean {
-  const whole = area.join('');
-  if (!whole || (leads && whole.length > 1 && keys.some((key) => key.startsWith(whole))))
-    return true;
-  return area.some(
-    (_, at) =>
-      keys.includes(area.slice(0, at + 1).join('')) &&
-      namesArea({ area: area.slice(at + 1), leads }, keys),
-  );
+  let typed = '';
+  for (const [at, word] of area.entries()) {
+    typed += word;
+    if (!keys.some((key) => key.startsWith(typed))) return false;
+    if (keys.includes(typed) && namesArea({ area: area.slice(at + 1), leads }, keys)) return true;
+  }
+  return area.length === 0 || (leads && typed.length > 1);
 }

@@ -9,7 +9,6 @@ import { namesArea } from '../query/area.ts';
 import type { Reading } from '../query/readings.ts';
 import type { Site } from './site.ts';
 
-const MOST_NAMESAKES = 5;
 /** A town's radius is a guess, and its outskirts count too. */
 const OUTSKIRTS = 1.5;
 
@@ -46,7 +45,7 @@ export async function findSites(
 }
 
 function probesOf(reading: Reading, areas: Place[]): Probe[] {
-  const inAreas = areas.slice(0, MOST_NAMESAKES).flatMap((within) => {
+  const inAreas = areas.flatMap((within) => {
     const boxes = splitAtDateLine(boxAround(within, within.radius * OUTSKIRTS));
     return boxes.map((box) => ({ reading, within, box }));
   });
