@@ -80,6 +80,13 @@ test('a result turns stale after 15 minutes', async () => {
   const snapshot = await (await standingAmong([tableAt(300, CAFE)])).shows({ state: 'found' });
   expect(after(14.99, snapshot)).toEqual(['tick', 'As of 17:55']);
   expect(after(15, snapshot)).toEqual(['warning', 'Out of date · As of 7 Jan, 17:55']);
+  expect(snapshot.frames.at(-1).spoken).toMatch(/^Out of date\. The nearest/);
+});
+
+test('a rough position gives a distance with its margin', async () => {
+  const app = startGlance(await openWithWorld([tableAt(300, CAFE)]));
+  app.location.setState({ fix: { ...FIX, accuracyM: 2000 } });
+  await app.shows({ frames: [{ distance: '300 m ± 2.0 km' }, {}] });
 });
 
 test('a result is as old as the position that it was found from', async () => {

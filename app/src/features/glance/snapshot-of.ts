@@ -8,6 +8,7 @@ import { titleOf } from '../language/kinds.ts';
 import { directionText, distanceText, type Units } from '../language/measures.ts';
 import { colourText, roomsText } from '../language/rooms.ts';
 import { lockNote } from '../language/visit.ts';
+import { qualityOf } from '../location/fix-quality.ts';
 import { appLink } from './app-link.ts';
 import type { NearestSnapshot } from './snapshot.ts';
 import { timelineOf } from './timeline.ts';
@@ -24,9 +25,11 @@ export function foundSnapshot(lead: Found, circumstances: Circumstances): Neares
   const { table, opening, locked } = lead;
   const { fix, view, units, deviceTime } = circumstances;
   const colour = colourOf(table.room, view);
+  const margin = qualityOf(fix, fix.takenAt) === 'vague' ? fix.accuracyM : null;
   const words = {
     name: titleOf(table),
-    distance: distanceText(lead.distanceM, units),
+    distance:
+      distanceText(lead.distanceM, units) + (margin ? ` ± ${distanceText(margin, units)}` : ''),
     direction: directionText(bearing(fix, table)),
     room: roomsText(table),
     reach: colourText(colour, view),

@@ -21,13 +21,13 @@ export function timelineOf(foundAt: number, result: Result): NearestSnapshot['fr
   const day = i18n.date(new Date(foundAt), { day: 'numeric', month: 'short' });
 
   function frame(from: number, warnings: string[], age: string): Frame {
-    const notes = [...warnings, age];
     return {
       ...words,
       from,
       mark: warnings.length > 0 ? 'warning' : words.distance ? 'tick' : 'none',
-      status: notes.join(' · '),
-      spoken: `${words.spoken} ${notes.join('. ')}.`,
+      status: [...warnings, age].join(' · '),
+      // A parent in a hurry may not listen to the end.
+      spoken: [...warnings.map((warning) => `${warning}.`), words.spoken, `${age}.`].join(' '),
     };
   }
   const fresh = (from: number) =>
