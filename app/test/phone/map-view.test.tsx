@@ -41,6 +41,23 @@ test('the map moves to each new camera, also to one that came before it was read
   expect(seen.viewport).toMatchObject(BERLIN);
 });
 
+test('a move that new padding stops is taken up again, but not one that is long over', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  await render(map());
+  await showMap();
+  await screen.rerender(map({ camera: FIJI }));
+
+  device.mapRegion = null;
+  await screen.rerender(map({ camera: FIJI, coveredBottom: 100 }));
+  expect(device.mapRegion).toMatchObject({ latitude: FIJI.lat });
+
+  device.mapRegion = null;
+  clock.mockReturnValue(Date.now() + 5000);
+  await screen.rerender(map({ camera: FIJI, coveredBottom: 150 }));
+  expect(device.mapRegion).toBeNull();
+  clock.mockRestore();
+});
+
 test('a pan across the date line gives a box that wraps', async () => {
   await render(map());
   await showMap();

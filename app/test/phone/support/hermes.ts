@@ -2,6 +2,9 @@
 const LACKING: [owner: object, names: string[]][] = [
   [globalThis, ['crypto', 'Temporal', 'WebAssembly']],
   [Array.prototype, ['toSorted']],
+  // Missing or wrong on iOS.
+  [Intl.NumberFormat.prototype, ['formatToParts']],
+  [Intl.DateTimeFormat.prototype, ['formatToParts']],
   [
     Intl,
     [

@@ -5,20 +5,30 @@ import type { MapViewProps } from '../../../ui/map-view.ts';
 import { cameraOf, regionOf, viewportOf, type Size } from './region.ts';
 
 const MOVE_MS = 350;
+const UNDER_WAY_MS = 3 * MOVE_MS;
 
 /** The props that make a native map follow `camera` and report where it looks. */
-export function useNativeCamera({ camera, onViewportChange }: MapViewProps, size: Size) {
+export function useNativeCamera(props: MapViewProps, size: Size) {
+  const { camera, coveredBottom, onViewportChange } = props;
   const ref = useRef<NativeMap>(null);
   const latest = useRef(camera);
+  const askedAt = useRef(0);
   const [instance, setInstance] = useState({ key: 0, opening: camera, isReady: false });
+
+  const move = useEffectEvent(() => {
+    if (!instance.isReady || Date.now() - askedAt.current > UNDER_WAY_MS) return;
+    ref.current?.animateToRegion(regionOf(camera, size), MOVE_MS);
+  });
 
   // Apple Maps reports neither where it opens nor a long jump, so the goal is reported from here.
   const follow = useEffectEvent(() => {
     latest.current = camera;
     onViewportChange(viewportOf(camera, size));
-    if (instance.isReady) ref.current?.animateToRegion(regionOf(camera, size), MOVE_MS);
+    askedAt.current = Date.now();
   });
   useEffect(() => follow(), [camera]);
+  // New padding stops a move halfway, as when the nearest card appears just after the first fix.
+  useEffect(() => move(), [camera, coveredBottom]);
 
   function onMapReady() {
     if (instance.isReady) {
