@@ -50,7 +50,7 @@ export async function openFeatures(services: Services) {
   const search = createSearch({
     ...services,
     geocoder: createServerGeocoder(createServer(services)),
-    fallback: createLocalGeocoder({ tables, places, cities }),
+    fallback: createLocalGeocoder({ tables, places, cities, location }),
   });
   const glance =
     services.glance &&
