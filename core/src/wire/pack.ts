@@ -51,7 +51,11 @@ function stepsBetween(degrees: number[]): number[] {
 }
 
 function fields(names: (keyof Table)[]) {
-  return (table: Table) => Object.fromEntries(names.map((name) => [name, table[name]]));
+  return (table: Table) => {
+    const picked: Record<string, unknown> = {};
+    for (const name of names) picked[name] = table[name];
+    return picked;
+  };
 }
 
 /** Numbers values by first appearance in the pack. A slice adds those that no earlier one had. */

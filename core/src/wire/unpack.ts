@@ -2,7 +2,7 @@ import type { Table } from '../table.ts';
 import { FORMAT_VERSION, headerSchema, SIGNATURE, SLICE_SIZE, type Header } from './format.ts';
 import { createSliceReader } from './read-slice.ts';
 
-/** In characters: room for about a million tables. */
+/** In characters: room for about 700,000 tables. */
 export const MAX_PACK_LENGTH = 64_000_000;
 
 const FAILURES = {

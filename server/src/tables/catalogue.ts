@@ -51,11 +51,9 @@ export async function openCatalogue(first: MirrorReading) {
     return { ...stamp, kind: 'changes', tables, removed: keys.filter((key) => !index.get(key)) };
   }
 
-  async function prepareWorld(): Promise<Cacheable> {
-    const contents: Contents = { ...stamp, kind: 'world', tables: tablesOf(index.all()) };
-    const prepared = await preparePack(contents, stamp.version);
+  function prepareWorld(): Promise<Cacheable> {
     worldIsCurrent = true;
-    return prepared;
+    return preparePack({ ...stamp, kind: 'world', tables: tablesOf(index.all()) }, stamp.version);
   }
 
   await take(first);
@@ -63,7 +61,7 @@ export async function openCatalogue(first: MirrorReading) {
 
   return {
     take,
-    /** The last world is served meanwhile. Not to be called during `take`. */
+    /** The last world is served until the new one is ready. */
     async renewWorld() {
       if (!worldIsCurrent) world = await prepareWorld();
     },

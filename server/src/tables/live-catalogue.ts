@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createPool } from '../database/pool.ts';
 import type { Log } from '../log.ts';
-import { readMirror, type MirrorStatus } from '../mirror/read-mirror.ts';
+import { readMirror, type MirrorReading, type MirrorStatus } from '../mirror/read-mirror.ts';
 import { reasonOf } from '../reason.ts';
 import type { Settings } from '../settings.ts';
 import { openCatalogue, type Catalogue } from './catalogue.ts';
@@ -26,40 +26,44 @@ export function startLiveCatalogue(
   let taken: Pick<MirrorStatus, 'epoch' | 'revision'> | null = null;
   let failing = false;
 
-  async function catchUp(): Promise<void> {
-    await readMirror(pool, taken, async (reading) => {
-      if (catalogue && !reading.whole) {
-        await catalogue.take(reading);
-      } else {
-        catalogue = await openCatalogue(reading);
-        log.info({ tables: catalogue.count() }, 'Serving tables');
-      }
-      taken = { epoch: reading.epoch, revision: reading.revision };
-    });
-    await catalogue?.renewWorld();
+  async function take(reading: MirrorReading): Promise<void> {
+    if (catalogue && !reading.whole) {
+      await catalogue.take(reading);
+    } else {
+      catalogue = await openCatalogue(reading);
+      log.info({ tables: catalogue.count() }, 'Serving tables');
+    }
+    taken = { epoch: reading.epoch, revision: reading.revision };
   }
 
-  async function keepUp({ signal }: AbortController): Promise<void> {
+  async function catchUp(): Promise<void> {
+    try {
+      await readMirror(pool, taken, take);
+      if (failing) log.info('Reading the database again');
+      failing = false;
+    } catch (error) {
+      if (!failing) log.warn({ reason: reasonOf(error) }, 'Cannot read the database');
+      failing = true;
+    }
+  }
+
+  async function repeat(work: () => Promise<void> | undefined): Promise<void> {
+    const { signal } = stopping;
     while (!signal.aborted) {
-      try {
-        await catchUp();
-        if (failing) log.info('Reading the database again');
-        failing = false;
-      } catch (error) {
-        if (!failing) log.warn({ reason: reasonOf(error) }, 'Cannot read the database');
-        failing = true;
-      }
+      await work();
       await sleep(pauseMs, null, { signal }).catch(() => {});
     }
   }
 
-  const running = keepUp(stopping).finally(() => pool.end());
+  // Side by side: on a busy server a new world takes a while, and changes must not wait for it.
+  const loops = [repeat(catchUp), repeat(() => catalogue?.renewWorld())];
+  const stopped = Promise.all(loops).then(() => pool.end());
   return {
     current: () => catalogue,
     reachesDatabase: () => !failing,
     stop() {
       stopping.abort();
-      return running;
+      return stopped;
     },
   };
 }

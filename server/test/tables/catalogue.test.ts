@@ -88,6 +88,19 @@ test('a diff without tables freshens the as-of time, and leaves the world as it 
   expect(catalogue.world().version).toBe(world.version);
 });
 
+test('a change that lands while the world is being packed is in the next world', async () => {
+  const time = '2026-05-01T10:00:00Z';
+  const catalogue = await openCatalogue(aReading(1, time, [aRow(1, null)]));
+  await catalogue.take(aReading(2, time, [aRow(2, time)]));
+
+  const packing = catalogue.renewWorld();
+  await catalogue.take(aReading(3, time, [aRow(1, time, null)]));
+  expect((await contentsOf(catalogue.world())).tables).toEqual([1]);
+  await packing;
+  await catalogue.renewWorld();
+  expect((await contentsOf(catalogue.world())).tables).toEqual([2]);
+});
+
 test('a reading that breaks off does not move the as-of time past what it missed', async () => {
   const [evening, morning] = ['2026-05-01T23:00:00.000Z', '2026-05-02T06:00:00.000Z'];
   const catalogue = await openCatalogue(aReading(1, evening));
