@@ -89,6 +89,20 @@ test('a snapshot behind the feed rolls back no edit, deletion or new table', asy
   expect(await served()).toEqual(truth());
 });
 
+test("a table made shortly before a snapshot's date may be missing from it, and stays", async () => {
+  const { history, faults, follow, refresh, pass, served } = await aMirror();
+  pass(HOUR);
+  const added = history.addNode(SPOT, TABLE);
+  await follow();
+  pass(HOUR / 4);
+
+  faults.lagMs.overpass = HOUR / 2;
+  const [real, claimed] = [history.view(HOUR / 2).timestamp, history.view().timestamp];
+  faults.inject(/interpreter/, { rewrite: (body) => String(body).replace(real, claimed) }, 2);
+  await refresh();
+  expect(await served()).toHaveProperty(added);
+});
+
 test('what a lagging first load missed comes from the feed', async () => {
   const { history, feed, faults, follow, refresh, pass, served, truth } = await aMirror({
     loaded: false,
