@@ -55,6 +55,7 @@ async function startAll() {
     EXPO_PUBLIC_OSM_WEB_URL: osmUrl,
     EXPO_PUBLIC_OSM_CLIENT_ID: CLIENT_ID,
     EXPO_PUBLIC_SAMPLE_HOME: JSON.stringify(sample.home),
+    EXPO_PUBLIC_SAMPLE_STARTED: new Date().toISOString(),
   });
   stops.push(bundler.stop);
   bundler.ended.catch(stopAll);

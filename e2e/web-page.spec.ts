@@ -1,3 +1,4 @@
+import { button } from './support/contributor.ts';
 import { expect, test } from './support/fixtures.ts';
 import { north, table } from './support/places.ts';
 
@@ -37,4 +38,29 @@ test('a sign-in reply leaves the address bar, and is in no later request', async
 
   await expect(page).toHaveURL('/');
   expect(sent.filter((request) => request.includes('the-code'))).toHaveLength(1);
+});
+
+test('a question over a page takes the keyboard, and Escape closes only the question', async ({
+  page,
+  start,
+}) => {
+  await start(PLACES);
+  await page.goto('/table/node/1');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Unsave')).toBeVisible();
+  await page.goto('/mine');
+  await button(page, /^Café Linde.*Nearest reachable/).click();
+  await button(page, 'Rename').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('Lunch');
+
+  await name.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Discard')).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(button(page, 'Discard')).toBeHidden();
+  await expect(name).toBeFocused();
+  await expect(name).toHaveValue('Lunch');
 });

@@ -1,4 +1,7 @@
+import { z } from 'zod';
 import type { Config } from '../services.ts';
+
+const addressSchema = z.url().regex(/^https?:\/\/[\w.:[\]-]+(\/\S*)?$/i);
 
 // Expo fills in a setting only where its name is spelled out after `process.env.`.
 
@@ -26,7 +29,7 @@ export function readTilesUrl({ serverUrl }: Config): string {
 
 function address(name: string, value = ''): string {
   const text = value.trim();
-  if (!/^https?:\/\/[^\s/]\S*$/i.test(text)) {
+  if (!addressSchema.safeParse(text).success) {
     throw new Error(
       `EXPO_PUBLIC_${name} must be an address such as https://example.org, not "${text}".`,
     );
