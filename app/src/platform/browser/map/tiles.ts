@@ -1,13 +1,18 @@
 import { addProtocol, AJAXError, type Map as MapLibre } from 'maplibre-gl';
 import { z } from 'zod';
+import { readBody } from '../../../features/server/read-body.ts';
 import type { Stop } from '../../../services.ts';
 import { network } from '../network.ts';
 
 /** Tiles above this zoom may be stood in for by a coarser one; below it they have no streets. */
 const COARSEST_STREET_ZOOM = 12;
 const SILENCE_MS = 4000;
+/** Ten times the tile of a dense city centre. */
+const MAX_BYTES = 16_000_000;
 
 const tileJsonSchema = z.object({ tiles: z.tuple([z.string()], z.string()) });
+
+const bodyOf = (reply: Response) => readBody(reply, MAX_BYTES, () => {});
 
 /**
  * Answers the style's `tiles://` addresses. MapLibre by itself asks for a TileJSON only once, so a map
@@ -24,7 +29,7 @@ export function serveTiles(tilesUrl: string): void {
     });
     const path = (await pattern).replace('{z}', zoom).replace('{x}', x).replace('{y}', y);
     const reply = await network.fetch(new URL(path, tilesUrl).href, { signal });
-    if (reply.status === 200) return { data: await reply.arrayBuffer() };
+    if (reply.status === 200) return { data: (await bodyOf(reply)).buffer };
 
     // On a 404, MapLibre draws a sparse source from the next coarser tile.
     const missing = reply.status === 204 || reply.status === 404;
@@ -37,7 +42,7 @@ export function serveTiles(tilesUrl: string): void {
 async function patternOf(tilesUrl: string): Promise<string> {
   if (tilesUrl.includes('{z}')) return tilesUrl;
   const reply = await network.fetch(tilesUrl, { signal: AbortSignal.timeout(15_000) });
-  return tileJsonSchema.parse(await reply.json()).tiles[0];
+  return tileJsonSchema.parse(JSON.parse(new TextDecoder().decode(await bodyOf(reply)))).tiles[0];
 }
 
 export function watchTiles(map: MapLibre, onChange: (available: boolean) => void): Stop {
