@@ -44,9 +44,11 @@ export async function correct(pool: Pool, readings: Reading[]): Promise<Reading[
   if (keys.length === 0) return [];
 
   const slips = new Map(keys.map((key) => [key, slipsOf(key)]));
-  const { rows } = await pool.query<{ key: string }>(KNOWN_KEYS, [
-    [...slips.values()].flatMap((each) => [...each.keys()]).join(' '),
-  ]);
+  const { rows } = await pool.query<{ key: string }>({
+    name: 'known keys',
+    text: KNOWN_KEYS,
+    values: [[...slips.values()].flatMap((each) => [...each.keys()]).join(' ')],
+  });
   return likely.flatMap((reading) =>
     rows.flatMap(({ key }) => {
       const slip = slips.get(reading.key)?.get(key);
