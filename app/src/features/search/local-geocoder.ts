@@ -19,7 +19,7 @@ interface Dependencies {
   tables: Pick<TablesFeature, 'findByName'>;
   places: Pick<PlacesFeature, 'store'>;
   cities: Pick<CitiesFeature, 'store' | 'findStreets'>;
-  location?: Pick<LocationFeature, 'store'>;
+  location: Pick<LocationFeature, 'store'>;
 }
 
 /** Searches what is on the device. Nothing leaves it, so what is nearby can come first. */
@@ -42,7 +42,7 @@ export function createLocalGeocoder({ tables, places, cities, location }: Depend
         tableRef: refOf(table),
       })),
     ];
-    const { picked, fix } = location?.store.getState() ?? {};
+    const { picked, fix } = location.store.getState();
     const origin = picked ?? fix;
     return candidates
       .map((result) => ({

@@ -28,7 +28,7 @@ export interface Town extends Point {
 const COLUMNS = 19;
 const LONGEST_LINE = 50_000;
 const CHUNK_BYTES = 256 * 1024;
-/** Passes over a village in a tenth of the time that reading its line would take. */
+/** Passes over a village without reading its whole line. */
 const POPULATION = /^(?:[^\t]*\t){14}(\d+)\t/;
 /** Historical, abandoned and destroyed places. */
 const GONE = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
