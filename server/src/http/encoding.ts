@@ -19,7 +19,7 @@ const EFFORTS = {
 };
 type Effort = keyof typeof EFFORTS;
 
-const PART_BYTES = 256_000;
+const PART_BYTES = 64_000;
 
 export function encodingFor(acceptEncoding = ''): Encoding {
   return negotiate(acceptEncoding, ['br', 'gzip', 'identity']) ?? 'identity';

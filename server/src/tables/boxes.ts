@@ -6,28 +6,28 @@ import { encode, type Encoding } from '../http/encoding.ts';
 import type { Cacheable } from '../http/send-cacheable.ts';
 import type { TableIndex } from './table-index.ts';
 
-const MOST_TABLES_KEPT_A_BOX = 20_000;
+/** Room for each table in several boxes and both encodings. */
+const KEPT_BYTES_A_TABLE = 500;
+
 const [OPEN, CLOSE]: [Buffer, Buffer] = [Buffer.from('['), Buffer.from(']')];
 
 /** The replies to `/tables` for one state of the index. */
 export function createBoxReplies(index: TableIndex, version: string): (box: Box) => Cacheable {
   const kept = new LRUCache<string, Buffer, () => Promise<Buffer>>({
-    max: 1000,
-    maxSize: 16_000_000,
+    max: 2000,
+    maxSize: (index.count() + 1) * KEPT_BYTES_A_TABLE,
     sizeCalculation: (body) => body.length,
     fetchMethod: (_key, _stale, { context: compress }) => compress(),
     ignoreFetchAbort: true,
   });
 
   function bodyOf(box: Box, encoding: Encoding) {
-    // Every app in a region asks for the same widened box. Any other is unlikely to come again.
-    const isWidened = widenBox(box).every((edge, side) => edge === box[side]);
-    const key = isWidened && encoding !== 'identity' && `${formatBbox(box)} ${encoding}`;
+    const key = isWidenedCity(box) && encoding !== 'identity' && `${formatBbox(box)} ${encoding}`;
     const ready = key && kept.get(key);
     if (ready) return ready;
 
     const pieces = jsonArray(index.within(box).map(({ json }) => json));
-    return key && pieces.length <= MOST_TABLES_KEPT_A_BOX
+    return key
       ? kept.forceFetch(key, { context: () => encodeToKeep(pieces, encoding) })
       : encode(pieces, encoding, 'quick');
   }
@@ -38,6 +38,14 @@ export function createBoxReplies(index: TableIndex, version: string): (box: Box)
     sharedSeconds: 10,
     body: (encoding) => bodyOf(box, encoding),
   });
+}
+
+/** Every app in a region asks for the same such box. Any other is unlikely to come again. */
+function isWidenedCity(box: Box): boolean {
+  const [south, west, north, east] = box;
+  const width = west <= east ? east - west : east - west + 360;
+  const isWidened = widenBox(box).every((edge, side) => edge === box[side]);
+  return isWidened && north - south <= 4 && width <= 4;
 }
 
 async function encodeToKeep(pieces: Buffer[], encoding: Encoding): Promise<Buffer> {
