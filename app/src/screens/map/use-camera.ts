@@ -10,9 +10,8 @@ const SAME_VISIT_MS = 15 * 60_000;
 /** Where the map looks: where it was left, and on a new visit at the user, once they are found. */
 export function useCamera() {
   const { settings, location, services } = useFeatures();
-  const [camera, setCamera] = useState<Camera>(
-    () => settings.store.getState().lastViewport ?? WORLD_VIEW,
-  );
+  const [opening] = useState<Camera>(() => settings.store.getState().lastViewport ?? WORLD_VIEW);
+  const [camera, setCamera] = useState(opening);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const awaitsFix = useRef(false);
 
@@ -44,7 +43,8 @@ export function useCamera() {
 
   function onViewportChange(next: Viewport) {
     setViewport(next);
-    if (!viewport || !differs(next, viewport)) return;
+    const hasMoved = viewport ? differs(next, viewport) : camera !== opening;
+    if (!hasMoved) return;
     // The user has moved the map themselves, so a late fix must not pull it away.
     if (differs(next, camera)) awaitsFix.current = false;
     const { lat, lon, zoom } = next;
