@@ -6,7 +6,6 @@ import { Touchable } from './Touchable.tsx';
 
 interface Props {
   title: string;
-  /** A string, or nested Text. */
   detail?: ReactNode;
   leading?: ReactNode;
   /** At the end, and part of what is pressed. */
@@ -24,7 +23,11 @@ export function Row({ title, detail, leading, trailing, actions, children, onPre
       {leading}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {detail && typeof detail === 'string' ? (
+          <Text variant="detail">{detail}</Text>
+        ) : (
+          detail || null
+        )}
       </View>
       {trailing}
     </>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
 import { titleOf } from '../../features/language/kinds.ts';
+import { noLeadText } from '../../features/language/no-lead.ts';
 import { roomsText } from '../../features/language/rooms.ts';
 import { isLocating } from '../../features/location/location.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -25,12 +26,10 @@ export function NearestCard() {
   const locating = useStore(location.store, isLocating);
 
   if (result.status !== 'ready' || !result.lead) {
-    const text = {
-      noOrigin: locating && i18n.t('Finding your position…'),
-      loading: i18n.t('Loading tables…'),
-      unavailable: i18n.t('The tables here are not on this device yet.'),
-      ready: i18n.t('No reachable table within 50 km.'),
-    }[result.status];
+    const text =
+      result.status === 'noOrigin'
+        ? locating && i18n.t('Finding your position…')
+        : noLeadText(result.status);
     return text && <Banner tone="floating" icon={Info} text={text} />;
   }
 

@@ -43,9 +43,7 @@ export function LeadCard({ found, origin }: { found: Found<ShownTable>; origin: 
           <Disc colour="green" pending={table.pending} />
           <View style={styles.words}>
             <Text variant="strong">{titleOf(table)}</Text>
-            <Text variant="detail">
-              <TableSummary start={roomsText(table)} found={found} />
-            </Text>
+            <TableSummary start={roomsText(table)} found={found} />
           </View>
         </View>
       </Touchable>

@@ -79,12 +79,11 @@ function Summary({ city, copy }: { city: OfflineCity; copy: Copy }) {
   const { tables } = useFeatures();
   const coverage = useCoverage(city.bbox);
   const now = useNow() - tables.store.getState().clockErrorMs;
-  return [
+  const facts = [
     coverage && tableCountText(coverage.total),
     copy.sizeBytes > 0 ? sizeText(copy.sizeBytes) : i18n.t('no streets'),
     city.clipped && i18n.t('central 50 × 50 km'),
     agoText(copy.downloadedAt, now),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>;
 }

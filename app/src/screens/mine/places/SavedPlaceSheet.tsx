@@ -12,7 +12,6 @@ import { List } from '../../../ui/Card.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Disc } from '../../../ui/Pin.tsx';
 import { Row } from '../../../ui/Row.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { useStack, type ScreenProps } from '../../frame/routes.ts';
 import { SheetScreen } from '../../frame/SheetScreen.tsx';
 import { useGoTo } from '../../search/use-go-to.ts';
@@ -41,9 +40,7 @@ export function SavedPlaceSheet({ route }: ScreenProps<'SavedPlace'>) {
           />
         </List>
       ) : (
-        <Text colour="muted">
-          <NearestLine result={nearest} />
-        </Text>
+        <NearestLine result={nearest} />
       )}
       <Button
         icon={MapIcon}
