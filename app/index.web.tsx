@@ -7,4 +7,7 @@ import { browserServices } from './src/platform/browser/services.ts';
 keepOfflineCopy().catch(console.warn);
 
 const services = browserServices();
+// Nearest needs the opening hours' parser, which can load while SQLite starts.
+import('@changing-table/core/hours/judge').catch(console.warn);
+
 registerRootComponent(() => <App services={services} />);

@@ -104,6 +104,9 @@ function run(file: Connection, sql: string, params: readonly SqlValue[] = []) {
   return file.selectObjects(sql, params.length > 0 ? [...params] : undefined);
 }
 
+// Opens the file while the app is still starting. A failure shows at the first query.
+takeTurn().catch(() => {});
+
 expose({
   query: (sql, params) => connected((file) => run(file, sql, params) as never[]),
   transaction: (statements) =>
