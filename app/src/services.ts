@@ -2,7 +2,6 @@ import type { Point } from '@changing-table/core/geo';
 import type { ComponentType } from 'react';
 import type { GlanceSurfaces } from './features/glance/surfaces.ts';
 import type { MapViewProps } from './ui/map-view.ts';
-import type { HoldFocus } from './ui/hold-focus.ts';
 
 /** Everything that the app is handed by its entry. */
 export interface Services {
@@ -25,7 +24,8 @@ export interface Services {
   signIn: SignInBrowser;
   /** Null where there are no widgets. */
   glance: GlanceSurfaces | null;
-  holdFocus: HoldFocus;
+  /** Moves focus into the platform's view and keeps it there. Stopping gives the focus back. */
+  holdFocus: (view: unknown, onEscape: () => void) => Stop;
   MapView: ComponentType<MapViewProps>;
 }
 

@@ -55,8 +55,15 @@ export async function aFile(name: string, content: string | Uint8Array) {
 /** A line of a GeoNames dump, for a town in Bavaria unless told otherwise. */
 export function dumpLine(name: string, changes = {}) {
   const { others, lat, lon, feature, country, region, county, population } = {
-    ...{ others: '', lat: 49, lon: 11, feature: 'P\tPPL', population: 5000 },
-    ...{ country: 'DE', region: '02', county: '091', ...changes },
+    others: '',
+    lat: 49,
+    lon: 11,
+    feature: 'P\tPPL',
+    population: 5000,
+    country: 'DE',
+    region: '02',
+    county: '091',
+    ...changes,
   };
   const start = [1, name, '', others, lat, lon, feature, country, '', region, county, '', ''];
   return `${[...start, population, '', 400, 'Europe/Berlin', '2026-01-01'].join('\t')}\n`;

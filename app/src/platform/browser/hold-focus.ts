@@ -1,10 +1,10 @@
 import { createFocusTrap } from 'focus-trap';
-import type { HoldFocus } from '../../ui/hold-focus.ts';
+import type { Services } from '../../services.ts';
 import { listen } from './listen.ts';
 
-export const holdFocus: HoldFocus = (view, onEscape) => {
+export const holdFocus: Services['holdFocus'] = (view, onEscape) => {
   // In the browser a view is its element.
-  const element = view as unknown as HTMLElement;
+  const element = view as HTMLElement;
   element.tabIndex = -1;
   element.style.outline = 'none';
 

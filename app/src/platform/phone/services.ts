@@ -1,6 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, type HostInstance } from 'react-native';
 import { getLocales, usesMetricSystem } from 'react-native-localize';
 import type { Services } from '../../services.ts';
 import { readConfig } from '../config.ts';
@@ -40,7 +40,7 @@ export function phoneServices(): Services {
     glance: { show: widgets.show, fence },
     holdFocus(view) {
       // The native stack keeps a screen reader inside the route, and returns it afterwards.
-      AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+      AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus');
       return () => {};
     },
     warnBeforeClosing: () => () => {},

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useLayoutEffect, useRef, type ComponentRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useFeatures } from './features.ts';
 
@@ -9,7 +9,8 @@ export function FocusHolder(props: ViewProps) {
   const navigation = useNavigation();
   const view = useRef<ComponentRef<typeof View>>(null);
 
-  useEffect(
+  // In step with the screen, or a quick second Escape would go to a sheet that has closed.
+  useLayoutEffect(
     () => (view.current ? holdFocus(view.current, () => navigation.goBack()) : undefined),
     [holdFocus, navigation],
   );
