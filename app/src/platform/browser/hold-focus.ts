@@ -11,6 +11,7 @@ export const holdFocus: Services['holdFocus'] = (view, onEscape) => {
   const trap = createFocusTrap(element, {
     initialFocus: () => !element.contains(document.activeElement) && element,
     fallbackFocus: element,
+    delayInitialFocus: false,
     // A sheet takes focus while it is still sliding in from beyond the edge.
     preventScroll: true,
     // The backdrop, and a toast's Undo, lie outside.
