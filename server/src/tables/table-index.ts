@@ -13,7 +13,8 @@ export type TableIndex = ReturnType<typeof createTableIndex>;
 /** Every listed table, by name and by position. */
 export function createTableIndex() {
   const entries = new Map<TableRef, Entry>();
-  const tree = new RBush<Entry>();
+  // Wide nodes shorten `all`, the one step of preparing a world that cannot be split.
+  const tree = new RBush<Entry>(32);
 
   function set(key: OsmKey, table: Table | null): void {
     const ref = refOf(key);
