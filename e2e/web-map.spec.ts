@@ -45,6 +45,7 @@ test('tiles that failed are drawn once the connection is back', async ({
 
   await page.unrouteAll();
   await context.setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
   await context.setOffline(false);
 
   await expect(page.getByText('© OpenMapTiles')).toBeVisible();

@@ -5,8 +5,6 @@ import type { Database, SqlValue } from '../../services.ts';
 const FILE = '/main.sqlite';
 /** The database, its journal and one to spare. */
 const POOL_SIZE = 3;
-/** Each page is a call to the browser, and in a private window a slow one. */
-const LARGE_PAGES = 'PRAGMA page_size = 65536';
 const TURN_MS = 200;
 const IDLE_MS = 1000;
 const TRIES = 25;
@@ -52,6 +50,12 @@ async function openPool(triesLeft = TRIES): Promise<SAHPoolUtil> {
   }
 }
 
+function connect(pool: SAHPoolUtil): Connection {
+  connection = new pool.OpfsSAHPoolDb(FILE);
+  // Each page is a call to the browser, and in a private window a slow one.
+  return connection.exec('PRAGMA page_size = 65536');
+}
+
 function disconnect() {
   connection?.close();
   connection = undefined;
@@ -92,7 +96,7 @@ async function connected<Result>(work: (file: Connection) => Result): Promise<Re
   const pool = await takeTurn();
   outOfRoom = false;
   try {
-    return work((connection ??= new pool.OpfsSAHPoolDb(FILE).exec(LARGE_PAGES)));
+    return work(connection ?? connect(pool));
   } catch (cause) {
     throw outOfRoom ? new Error('SQLITE_FULL: database or disk is full', { cause }) : cause;
   } finally {

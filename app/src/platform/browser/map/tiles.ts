@@ -45,6 +45,7 @@ async function patternOf(tilesUrl: string): Promise<string> {
   return tileJsonSchema.parse(JSON.parse(new TextDecoder().decode(await bodyOf(reply)))).tiles[0];
 }
 
+/** Judges each round of requests as a whole, so that a few cached tiles cause no flicker. */
 export function watchTiles(map: MapLibre, onChange: (available: boolean) => void): Stop {
   let reported: boolean | undefined;
   let round: 'waiting' | 'arriving' | 'failed' | undefined;
@@ -57,6 +58,7 @@ export function watchTiles(map: MapLibre, onChange: (available: boolean) => void
   map.on('sourcedataloading', ({ sourceId }) => {
     if (sourceId !== 'tiles' || round) return;
     round = 'waiting';
+    clearTimeout(silence);
     silence = window.setTimeout(() => round === 'waiting' && report(false), SILENCE_MS);
   });
   map.on('sourcedata', ({ sourceId, tile }) => {
@@ -69,6 +71,12 @@ export function watchTiles(map: MapLibre, onChange: (available: boolean) => void
     // The round ends on a drawn frame, and a failed tile asks for none.
     map.triggerRepaint();
   });
+  // Both ask for tiles afresh, and may come before the map is idle.
+  for (const event of ['movestart', 'style.load'] as const) {
+    map.on(event, () => {
+      if (round === 'failed') round = undefined;
+    });
+  }
   map.on('idle', () => {
     if (round === 'arriving') report(true);
     round = undefined;
