@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.ts';
-import { clippedTexts, doubleTextSize } from './support/layout.ts';
+import { clippedTexts, enlargeText } from './support/layout.ts';
 import { tour } from './support/tour.ts';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -44,7 +44,7 @@ for (const { variant, language, width, height, largeText } of [
     test.use({ locale: language, viewport: { width, height } });
 
     test('no text is clipped on any screen', async ({ page, start }) => {
-      if (largeText) await doubleTextSize(page);
+      if (largeText) await enlargeText(page);
       await tour(page, start, language, async (screen) => {
         await keepPicture(page, variant, screen);
         expect.soft(await clippedTexts(page), screen).toEqual([]);

@@ -34,6 +34,9 @@ export function Sheet({ clear, maxShare = 1, onClose, children }: Props) {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        // Room to stretch lies below the window's edge, where a browser scrolls to it and stays.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         animationConfigs={SLIDE}
         maxDynamicContentSize={Math.min(height * maxShare, height - insets.top - 16)}
         onClose={onClose}

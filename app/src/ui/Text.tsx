@@ -9,12 +9,16 @@ interface Props extends TextProps {
   level?: 1 | 2;
 }
 
+/** Text that is large already grows less, or a single word would no longer fit a line. */
+const LARGE_TEXT_GROWTH = 1.5;
+
 export function Text({ variant = 'body', colour, level, style, ...rest }: Props) {
   const theme = useTheme();
   const quiet = variant === 'detail' || variant === 'caption';
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variants[variant].fontSize > 20 ? LARGE_TEXT_GROWTH : undefined}
       {...rest}
       style={[variants[variant], { color: theme[colour ?? (quiet ? 'muted' : 'text')] }, style]}
     />

@@ -3,7 +3,7 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import Baby from 'lucide-react-native/icons/baby';
 import Blocks from 'lucide-react-native/icons/blocks';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { i18n } from '../../features/language/i18n.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import { useSetting } from '../frame/use-setting.ts';
@@ -14,7 +14,14 @@ export function FilterChips({ overMap }: { overMap?: boolean }) {
   const change = (changes: Partial<Filters>) => setFilters({ ...filters, ...changes });
 
   return (
-    <View role="group" aria-label={i18n.t('Filters')} style={styles.chips}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={i18n.t('Filters')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       <Chip
         icon={Accessibility}
         label={includingLimited ? i18n.t('Accessible, including limited') : i18n.t('Accessible')}
@@ -23,6 +30,15 @@ export function FilterChips({ overMap }: { overMap?: boolean }) {
         onLongPress={() => change({ accessible: true, includingLimited: !includingLimited })}
         overMap={overMap}
       />
+      {accessible && (
+        <Chip
+          icon={Plus}
+          label={i18n.t('Include limited')}
+          checked={includingLimited}
+          onPress={() => change({ includingLimited: !includingLimited })}
+          overMap={overMap}
+        />
+      )}
       <Chip
         icon={Blocks}
         label={i18n.t('Play corner')}
@@ -37,19 +53,12 @@ export function FilterChips({ overMap }: { overMap?: boolean }) {
         onPress={() => change({ highChair: !highChair })}
         overMap={overMap}
       />
-      {accessible && (
-        <Chip
-          icon={Plus}
-          label={i18n.t('Include limited')}
-          checked={includingLimited}
-          onPress={() => change({ includingLimited: !includingLimited })}
-          overMap={overMap}
-        />
-      )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, pointerEvents: 'box-none' },
+  // Reaches past its place, so that neither a shadow nor a chip on its way out is cut off.
+  strip: { flexGrow: 0, marginHorizontal: -12, marginVertical: -6 },
+  chips: { gap: 6, paddingHorizontal: 12, paddingVertical: 6 },
 });

@@ -29,10 +29,14 @@ export function SheetScreen({ title, eyebrow, subtitle, children, ...sheet }: Pr
             <Text variant="heading" level={1}>
               {title}
             </Text>
-            {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
           </View>
           <IconButton variant="sunken" icon={X} label={i18n.t('Close')} onPress={close} />
         </View>
+        {subtitle ? (
+          <Text variant="detail" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </FocusHolder>
     </Sheet>
@@ -43,4 +47,5 @@ const styles = StyleSheet.create({
   content: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   words: { flex: 1, alignSelf: 'center', gap: 4 },
+  subtitle: { marginTop: -10 },
 });

@@ -10,7 +10,11 @@ export function MapCredit() {
   const stack = useStack();
   return (
     <Touchable onPress={() => stack.navigate('Credits')} style={styles.target}>
-      <Text variant="caption" style={[styles.credit, { backgroundColor: theme.map.land }]}>
+      <Text
+        variant="caption"
+        allowFontScaling={false}
+        style={[styles.credit, { backgroundColor: theme.map.land }]}
+      >
         {i18n.t('© OpenStreetMap contributors')}
       </Text>
     </Touchable>

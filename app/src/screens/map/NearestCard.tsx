@@ -1,6 +1,6 @@
 import { refOf } from '@changing-table/core/osm';
 import Info from 'lucide-react-native/icons/info';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
 import { titleOf } from '../../features/language/kinds.ts';
@@ -20,6 +20,7 @@ import { TableSummary } from '../table/TableSummary.tsx';
 export function NearestCard() {
   const { nearest, location } = useFeatures();
   const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const stack = useStack();
   const distanceText = useDistanceText();
   const result = useStore(nearest.store, (state) => state.result);
@@ -34,6 +35,8 @@ export function NearestCard() {
   }
 
   const { table, distanceM } = result.lead;
+  const summary = <TableSummary start={roomsText(table)} found={result.lead} />;
+  const isNarrow = width / fontScale < 360;
   return (
     <View
       role="region"
@@ -43,10 +46,12 @@ export function NearestCard() {
       <Row
         leading={<Disc colour="green" pending={table.pending} />}
         title={`${titleOf(table)} · ${distanceText(distanceM)}`}
-        detail={<TableSummary start={roomsText(table)} found={result.lead} />}
+        detail={!isNarrow && summary}
         actions={<RouteButton table={table} />}
         onPress={() => stack.navigate('Table', { ref: refOf(table) })}
-      />
+      >
+        {isNarrow && summary}
+      </Row>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import type { ElementType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { i18n } from '../../features/language/i18n.ts';
 import { Icon, type Glyph } from '../../ui/Icon.tsx';
@@ -18,12 +18,13 @@ import { MineScreen } from '../mine/MineScreen.tsx';
 import { NearestScreen } from '../nearest/NearestScreen.tsx';
 import { SearchScreen } from '../search/SearchScreen.tsx';
 
-const BAR_HEIGHT = 60;
+const BAR = { icon: 45, label: 15 };
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const openRef = useNavigationState((stack) =>
     activeTabOf(stack) === 'Map' ? openTableOf(stack) : undefined,
@@ -46,7 +47,7 @@ export function Tabs() {
           headerShown: false,
           tabBarInactiveTintColor: theme.muted,
           tabBarLabelStyle: styles.label,
-          tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+          tabBarStyle: { height: BAR.icon + BAR.label * fontScale + insets.bottom },
         }}
       >
         {tabs.map(([name, title, glyph, Screen]) => (

@@ -32,9 +32,7 @@ export function LeadCard({ found, origin }: { found: Found<ShownTable>; origin: 
       <Touchable onPress={() => stack.navigate('Table', { ref })} style={styles.summary}>
         <View style={styles.line}>
           <View style={styles.words}>
-            <Text variant="hero" maxFontSizeMultiplier={1.4}>
-              {distanceText(found.distanceM)}
-            </Text>
+            <Text variant="hero">{distanceText(found.distanceM)}</Text>
             <Text variant="detail">{directionText(degrees)}</Text>
           </View>
           <Arrow bearing={degrees} />

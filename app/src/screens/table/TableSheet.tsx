@@ -59,8 +59,10 @@ function Detail({ table }: { table: ShownTable }) {
       <RoomPanel table={table} />
       <View style={styles.actions}>
         <RouteButton table={table} style={styles.route} />
-        <SaveTableButton table={table} />
-        {table.osmId > 0 && <ShareButton table={table} />}
+        <View style={styles.lesser}>
+          <SaveTableButton table={table} />
+          {table.osmId > 0 && <ShareButton table={table} />}
+        </View>
       </View>
       <Facts table={table} />
     </SheetScreen>
@@ -69,5 +71,7 @@ function Detail({ table }: { table: ShownTable }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  route: { flexGrow: 1 },
+  // Route takes the spare room, and where the others wrap they fill their own line.
+  route: { flexGrow: 100 },
+  lesser: { flexGrow: 1, flexDirection: 'row', gap: 8 },
 });

@@ -18,6 +18,7 @@ export function SaveTableButton({ table }: { table: Table }) {
       icon={isSaved ? BookmarkCheck : Bookmark}
       label={isSaved ? i18n.t('Unsave') : i18n.t('Save')}
       onPress={toggle}
+      style={{ flexGrow: 1 }}
     />
   );
 }
