@@ -1,20 +1,17 @@
-import { SIGNED_IN_PATH } from './sign-in.ts';
-
 const OPEN_TABS = 'open-tabs';
 
 /**
  * Keeps the app's own files for opening with no connection. A new version downloads in the
- * background and takes over at the next launch, so none is swapped in under a running tab.
+ * background, and takes over once every tab is closed or the only one is reloaded.
  */
 export async function keepOfflineCopy(): Promise<void> {
-  // A reload would lose the sign-in code, which by then is only in memory.
-  const signingIn = location.pathname === SIGNED_IN_PATH;
   const { serviceWorker, locks } = navigator;
+  const [arrival] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
   const update = (await serviceWorker.getRegistration())?.waiting;
   const alone = await locks.request(OPEN_TABS, { ifAvailable: true }, (lock) => lock !== null);
   void locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => {}));
 
-  if (update && alone && !signingIn) {
+  if (update && alone && arrival?.type === 'reload') {
     serviceWorker.addEventListener('controllerchange', () => location.reload());
     update.postMessage({ type: 'SKIP_WAITING' });
   } else {

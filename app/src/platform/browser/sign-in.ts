@@ -1,6 +1,6 @@
 import type { SignInBrowser } from '../../services.ts';
 
-export const SIGNED_IN_PATH = '/signed-in';
+const SIGNED_IN_PATH = '/signed-in';
 
 /**
  * The whole page goes to the provider, whose pages cut a popup off from its opener.
