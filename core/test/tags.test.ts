@@ -40,6 +40,11 @@ describe('the room', () => {
     ['wheelchair_toilet', { male: 'yes' }, 'male', true],
     ['', { female: 'yes', male: 'no' }, 'female', true],
     ['', { female: 'yes' }, 'unknown', false],
+    ['room', { male: 'no' }, 'female', true],
+    ['wheelchair_toilet', { female: 'no' }, 'male', true],
+    ['', { female: 'no' }, 'unknown', false],
+    ['room', { male: 'no', unisex: 'yes' }, 'unisex', false],
+    ['wheelchair_toilet', { female: 'no', male: 'no' }, 'wheelchair', false],
     ['room', { female: 'yes', unisex: 'yes' }, 'unisex', false],
     ['dedicated_room', { female: 'yes', male: 'no' }, 'dedicated', false],
   ])('"%s" in toilets marked %j is %s', (location, tags, room, roomInferred) => {
@@ -67,6 +72,9 @@ describe('getting in', () => {
   test.each([
     { amenity: 'toilets', changing_table: 'no' },
     { amenity: 'toilets', access: 'Private' },
+    { amenity: 'toilets', access: 'employees' },
+    { shop: 'chemist', 'toilets:access': 'staff' },
+    { amenity: 'toilets', access: 'students;members' },
     { amenity: 'cafe', access: 'yes', 'changing_table:access': 'no' },
     { 'abandoned:shop': 'mall' },
     { shop: 'vacant' },
@@ -85,8 +93,26 @@ describe('getting in', () => {
     ['', { access: 'centralkey' }, 'centralKey'],
     ['', { access: 'key' }, 'key'],
     ['', { access: 'permit' }, 'permit'],
+    ['unisex_toilet', { locked: 'yes' }, 'key'],
+    ['unisex_toilet', { locked: 'yes', centralkey: 'nks' }, 'centralKey'],
+    ['unisex_toilet', { locked: 'no' }, null],
   ])('"%s" with %j has the lock %s', (location, tags, lock) => {
     expect(at(location, tags).lock).toBe(lock);
+  });
+
+  test.each([
+    ['customers', true],
+    ['travelers', true],
+    ['Customers only', true],
+    ['employees;customers', true],
+    ['destination', true],
+    ['yes', false],
+    ['public', false],
+    ['permissive', false],
+    ['unknown', false],
+    ['key', false],
+  ])('with access "%s", for customers only is %s', (access, customersOnly) => {
+    expect(aTable({ access }).customersOnly).toBe(customersOnly);
   });
 
   test.each([

@@ -9,7 +9,7 @@ import { readRoom, ROOM_KEYS } from './room.ts';
 import { firstText } from './words.ts';
 
 /** Raise this with any change to how tags are read: it makes every app download the world again. */
-export const TAG_RULES_VERSION = 1;
+export const TAG_RULES_VERSION = 2;
 
 /** The values of `changing_table` that say there is one. */
 export const TABLE_VALUES = ['yes', 'limited', 'room'];

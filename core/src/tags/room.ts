@@ -42,13 +42,16 @@ function roomOf(spots: Spot[]): Room {
 
 /** A room or cubicle inside the women's toilets is no more open to a father than they are. */
 function withinSingleSexToilets(spots: Spot[], tags: Tags): Spot[] {
-  const [only, ...others] = (['female', 'male', 'unisex'] as const).filter((sex) =>
-    ['yes', 'only', 'designated'].includes(wordOf(tags[sex])),
-  );
-  if (!only || only === 'unisex' || others.length > 0) return spots;
+  const admits = (key: string) => ['yes', 'only', 'designated'].includes(wordOf(tags[key]));
+  const bars = (key: string) => wordOf(tags[key]) === 'no';
+  const welcome = (sex: string) => Number(admits(sex)) - Number(bars(sex));
+  if (admits('unisex') || welcome('female') === welcome('male')) return spots;
 
+  const [only, other] =
+    welcome('female') > welcome('male')
+      ? (['female', 'male'] as const)
+      : (['male', 'female'] as const);
   const toilet = `${only}_toilet` as const;
-  const otherRuledOut = wordOf(tags[only === 'female' ? 'male' : 'female']) === 'no';
-  if (spots.length === 0) return otherRuledOut ? [toilet] : [];
+  if (spots.length === 0) return admits(only) && bars(other) ? [toilet] : [];
   return spots.map((spot) => (spot === 'room' || spot === 'wheelchair_toilet' ? toilet : spot));
 }
