@@ -126,13 +126,17 @@ test('a season without times is closed in winter, but not open all summer night'
   expect(on('2027-06-09T01:00Z', 'Apr-Oct')).toEqual(UNKNOWN);
 });
 
-test.each(['Nov-Mar off', 'Sa,Su closed; PH off', 'sunset-sunrise off'])(
-  '%s says when a place is closed, and no more',
-  (text) => {
-    expect(on('2027-01-09T03:00Z', text)).toEqual({ state: 'closed', change: null });
-    expect(on('2027-06-09T12:00Z', text)).toEqual(UNKNOWN);
-  },
-);
+test.each([
+  'Nov-Mar off',
+  'Nov-Mar off;',
+  'Nov-Mar Closed',
+  'Nov-Mar off "frost"',
+  'Sa,Su closed; PH off',
+  'sunset-sunrise off',
+])('%s says when a place is closed, and no more', (text) => {
+  expect(on('2027-01-09T03:00Z', text)).toEqual({ state: 'closed', change: null });
+  expect(on('2027-06-09T12:00Z', text)).toEqual(UNKNOWN);
+});
 
 test('a closing rule after a comma leaves the hours before it as they are', () => {
   expect(on('2027-01-09T03:00Z', 'Mo-Sa 06:00-22:00, Su,PH off')).toEqual(

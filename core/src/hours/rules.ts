@@ -38,7 +38,7 @@ export function rulesOf(text: string, { lat, lon, country, region }: Whereabouts
 
 function parse(text: string, place: nominatim_object): Rules | null {
   // `Nov-Mar off` says nothing of the summer, which the library would take as closed too.
-  const onlyCloses = text.split(';').every((rule) => /(off|closed)\s*$/.test(rule));
+  const onlyCloses = text.split(';').every((rule) => /(^|off|closed)\s*("[^"]*"\s*)?$/i.test(rule));
   try {
     const schedule = new OpeningHours(onlyCloses ? `unknown; ${text}` : text, place);
     const lacksTimes = schedule.getStructuredWarnings().some(({ type }) => type === 'vague');
