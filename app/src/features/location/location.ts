@@ -39,14 +39,14 @@ export function createLocation({ location, lifecycle }: Pick<Services, 'location
     store.setState({ permission });
     if (!started || !lifecycle.isInFront()) return;
     stopWatching = location.watch(
-      (fix) => store.setState({ fix, unavailable: false }),
+      (fix) => store.setState({ fix: noLaterThanNow(fix), unavailable: false }),
       (cause) => (cause === 'denied' ? follow(cause) : store.setState({ unavailable: true })),
     );
   }
 
-  /** A question that the user waved away counts as a no, so that screens offer another way. */
+  /** A question that failed or was waved away counts as a no, so that screens offer another way. */
   async function check(ask: () => Promise<Permission>) {
-    follow((await ask()) === 'granted' ? 'granted' : 'denied');
+    follow((await ask().catch(() => null)) === 'granted' ? 'granted' : 'denied');
   }
 
   /** A yes "for this time only" lapses and is asked for again. A no is left in peace. */
@@ -90,6 +90,11 @@ export function createLocation({ location, lifecycle }: Pick<Services, 'location
       return granted;
     },
   };
+}
+
+/** A fix can bear the satellites' time, and would never age on a device whose clock is behind. */
+function noLaterThanNow(fix: Fix): Fix {
+  return { ...fix, takenAt: Math.min(fix.takenAt, Date.now()) };
 }
 
 /** There is no position yet, but one may come by itself. */
