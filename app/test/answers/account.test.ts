@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   consent,
   editingDevice,
@@ -80,13 +80,13 @@ test.for([
   expect(app.account.store.getState()).toMatchObject({ user: null, problem });
 });
 
-test('a sign-in that was cut off is offered again at the next opening, and only then', async () => {
+async function killedWhileSigningIn(intent) {
   const osm = await startOsm();
   const device = editingDevice();
   const killed = await openEditing(osm, device);
   await new Promise((opened) => {
     device.signIn.authorise = (url) => new Promise(() => opened(url));
-    void killed.account.signIn(QUESTION);
+    void killed.account.signIn(intent);
   });
 
   async function reopen() {
@@ -95,5 +95,20 @@ test('a sign-in that was cut off is offered again at the next opening, and only 
     await new Promise(setImmediate);
     return app.account.store.getState().resumed;
   }
+  return { device, reopen };
+}
+
+test('a sign-in that was cut off is offered again at the next opening, and only then', async () => {
+  const { reopen } = await killedWhileSigningIn(QUESTION);
   expect([await reopen(), await reopen()]).toEqual([QUESTION, null]);
+});
+
+test('a sign-in that was given up leaves no position in the keychain', async () => {
+  const { device, reopen } = await killedWhileSigningIn({ to: 'add', at: { lat: 52, lon: 13 } });
+  await reopen();
+  expect(device.keychain.size).toBe(1);
+
+  vi.setSystemTime(Date.now() + 61 * 60_000);
+  onTestFinished(() => void vi.useRealTimers());
+  expect([await reopen(), device.keychain.size]).toEqual([null, 0]);
 });

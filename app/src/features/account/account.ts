@@ -85,7 +85,7 @@ export function openAccount(
         intent,
         state: newId(randomBytes),
         verifier: newId(randomBytes, VERIFIER_LENGTH),
-        resumeUntil: Date.now() + RESUME_WITHIN_MS,
+        startedAt: Date.now(),
       };
       await vault.attempt.set(attempt);
       const reply = await services.signIn.authorise(await oauth.pageFor(attempt));
@@ -100,9 +100,12 @@ export function openAccount(
     if (reply && (attempt || !current)) {
       store.setState({ resumed: attempt?.intent ?? { to: 'mine' } });
       await whileSigningIn(() => finish(reply, attempt));
-    } else if (attempt && !current && Date.now() < attempt.resumeUntil) {
+    } else if (attempt && Math.abs(Date.now() - attempt.startedAt) > RESUME_WITHIN_MS) {
+      // Its intent tells where the user was, and an iPhone's keychain outlasts even the app.
+      await vault.attempt.remove();
+    } else if (attempt && !current && !attempt.offeredAgain) {
       // Offered only once, but kept: another tab may still be on the provider's page.
-      await vault.attempt.set({ ...attempt, resumeUntil: 0 });
+      await vault.attempt.set({ ...attempt, offeredAgain: true });
       store.setState({ resumed: attempt.intent });
     }
   }

@@ -24,8 +24,10 @@ export interface Session {
 /** A sign-in under way, which has to outlive the page or the app. */
 export interface Attempt extends Proof {
   intent: Intent;
-  /** Epoch milliseconds until which opening the app takes the user back to it. */
-  resumeUntil: number;
+  /** Epoch milliseconds. */
+  startedAt: number;
+  /** An opening of the app has taken the user back to it. */
+  offeredAgain?: true;
 }
 
 export function createVault(secrets: Secrets) {
