@@ -36,6 +36,22 @@ test("a sent point shows until the mirror has passed it by OpenStreetMap's clock
   expect(app.pin('node/1', null, '2031-03-01T12:01:00Z')).toBeNull();
 });
 
+test('a sent point gives way to the mirror, though its user left its changeset open', async () => {
+  let now = Date.parse('2031-03-01T12:00:00Z');
+  const osm = await startOsm([], () => now);
+  const app = await openSignedIn(osm);
+  osm.faults.inject(/close/, { status: 500 });
+  await app.addToilets();
+  await app.send();
+  await app.account.signOut();
+  await app.send();
+  expect(app.pin('node/1', null, '2031-03-01T11:59:00Z')).toMatchObject({ room: 'unisex' });
+
+  now += 61 * 60_000;
+  await app.send();
+  expect(app.pin('node/1', null, '2031-03-01T13:02:00Z')).toBeNull();
+});
+
 test('a question that was open while its point got an id reaches that node', async () => {
   const osm = await startOsm([]);
   const app = await openSignedIn(osm);

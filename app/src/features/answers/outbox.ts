@@ -3,6 +3,7 @@ import type { Account } from '../account/account.ts';
 import type { OsmServices } from '../osm/reader.ts';
 import { demandedWaitMs, OsmError, type Pause } from '../osm/refusal.ts';
 import { createWriter } from '../osm/writer.ts';
+import type { Answer } from './answer.ts';
 import { amended, byId, isDue } from './queue.ts';
 import { createSender, type SenderParts } from './sender.ts';
 
@@ -33,19 +34,22 @@ export function createOutbox(
     for (;;) {
       const answers = await ledger.read();
       const session = await account.session();
-      const answer = answers.find(
-        (one) => one.by.id === session?.user.id && !leftOpen.has(one.id) && isDue(one, answers),
-      );
-      if (!session || !answer) return leftOpen.size === 0;
+      const tokenFor = ({ by }: Answer) => (by.id === session?.user.id ? session.token : null);
+      // The changeset of an absent user closes by itself, and it takes no token to see that.
+      const answer = answers
+        .filter((one) => tokenFor(one) || one.progress.state === 'sent')
+        .find((one) => !leftOpen.has(one.id) && isDue(one, answers));
+      if (!answer) return leftOpen.size === 0;
 
       const { id } = answer;
+      const token = tokenFor(answer);
       try {
-        await createSender(parts, createWriter(services, session.token))(answer, answers);
+        await createSender(parts, token ? createWriter(services, token) : null)(answer, answers);
         onPause(null);
       } catch (error) {
         if (!(error instanceof OsmError)) throw error;
         const { refusal, message } = error;
-        if (refusal === 'unauthorised') await account.forget(session.token);
+        if (token && refusal === 'unauthorised') await account.forget(token);
 
         const state = byId(await ledger.read(), id)?.progress.state;
         const mayMend = refusal === 'outdated' || refusal === 'unfit';

@@ -20,8 +20,12 @@ export interface SenderParts {
  * Takes an answer one step on. OpenStreetMap cannot tell a repeated write from a new one, so each
  * write gets a changeset of its own, stored beforehand, which is later asked whether it arrived.
  */
-export function createSender({ ledger, reader, stamp, graceMs }: SenderParts, writer: Writer) {
+export function createSender(
+  { ledger, reader, stamp, graceMs }: SenderParts,
+  writer: Writer | null,
+) {
   async function attempt(answer: Answer, answers: Answers): Promise<void> {
+    if (!writer) throw new OsmError('unauthorised');
     const { id } = answer;
     const plan = await prepare(answer, answers, reader);
     if ('progress' in plan) {
@@ -47,7 +51,7 @@ export function createSender({ ledger, reader, stamp, graceMs }: SenderParts, wr
 
   /** Closes the changeset, so that no late write gets in, and records whether it holds one. */
   async function settle(id: string, changesetId: number, inDoubt: boolean): Promise<boolean> {
-    const refusal = await writer.closeChangeset(changesetId).catch((error: unknown) => error);
+    const refusal = await writer?.closeChangeset(changesetId).catch((error: unknown) => error);
     if (inDoubt) await new Promise((resolve) => setTimeout(resolve, graceMs));
     const { count, closedAt } = await reader.changeset(changesetId);
     if (!closedAt) throw refusal ?? new OsmError('busy');
