@@ -64,6 +64,16 @@ test.for([
   ]);
 });
 
+test.for([404, 410])("a proxy's error page with status %i is no deleted object", async (status) => {
+  const { osm, app } = await twoQueued();
+  osm.faults.inject(/GET .*node\/1.json/, { status, body: '<html>No such backend</html>' });
+  await app.send();
+  expect([app.states(), app.pause()]).toEqual([['queued', 'queued'], 'busy']);
+
+  await app.send();
+  expect(app.states()).toEqual(['sent', 'sent']);
+});
+
 test('a version that keeps running out leaves the answer queued', async () => {
   const { osm, app } = await twoQueued();
   osm.faults.inject(WRITE, { status: 409, body: MISMATCH }, Infinity);

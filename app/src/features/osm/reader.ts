@@ -39,8 +39,9 @@ export function createReader({ config, network }: OsmServices) {
       if (!element) throw new OsmError('busy');
       return { element, place: placeOf(element, centreOf(outlinesIn(elements)(element)) ?? seen) };
     } catch (error) {
-      if (error instanceof OsmError && error.status === 410) return 'deleted';
-      if (error instanceof OsmError && error.status === 404) return 'unknown';
+      const status = error instanceof OsmError && error.refusal === 'unfit' && error.status;
+      if (status === 410) return 'deleted';
+      if (status === 404) return 'unknown';
       throw error;
     }
   }

@@ -45,6 +45,8 @@ export function refusalOf(status: number, body: string): Refusal {
       return 'forbidden';
     case 404:
     case 410:
+      // The API sends no web pages. One comes from a proxy, and says nothing of the object.
+      return body.trimStart().startsWith('<') ? 'busy' : 'unfit';
     case 412:
     case 413:
       return 'unfit';
