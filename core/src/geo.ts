@@ -71,3 +71,12 @@ export function boxHolds([south, west, north, east]: Box, { lat, lon }: Point): 
   if (lat < south || lat > north) return false;
   return west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
 }
+
+/** How far up a Mercator map a latitude lies, measured in degrees of longitude. */
+export function northingOf(lat: number): number {
+  return Math.asinh(Math.tan(lat * RADIAN)) / RADIAN;
+}
+
+export function latOfNorthing(northing: number): number {
+  return Math.atan(Math.sinh(northing * RADIAN)) / RADIAN;
+}

@@ -24,7 +24,7 @@ interface Change {
   daysAhead: number;
 }
 
-export type Venue = Point & NonNullable<Table['hours']>;
+type PlacedHours = Point & NonNullable<Table['hours']>;
 
 /** Countries whose public holidays the library knows only by region. Records carry no region. */
 const REGIONS = new Map([['gb', ['England', 'Scotland', 'Northern Ireland']]]);
@@ -32,7 +32,7 @@ const REGIONS = new Map([['gb', ['England', 'Scotland', 'Northern Ireland']]]);
 declare const console: { error: unknown; warn: unknown };
 
 /** `now` is a whole minute. */
-export function judge(venue: Venue, now: number): Opening {
+export function judge(venue: PlacedHours, now: number): Opening {
   // The library logs what it then throws, and has no setting against it.
   const { error, warn } = console;
   console.error = console.warn = () => {};
@@ -52,7 +52,7 @@ function commonGround(one: Opening, other: Opening): Opening {
   return one.change?.at === other.change?.at ? one : { state: one.state, change: null };
 }
 
-function judgeIn(region: string, venue: Venue, now: number): Opening {
+function judgeIn(region: string, venue: PlacedHours, now: number): Opening {
   // The library reads dates in the device's zone, so it gets the one that reads as the venue's clock.
   const { text, timeZone, country } = venue;
   const wall = wallTimeAt(now, timeZone);

@@ -28,7 +28,7 @@ export interface NewPlace extends Point {
   declined: Venue[];
 }
 
-type Needs = OsmServices &
+type Dependencies = OsmServices &
   Pick<Services, 'network' | 'lifecycle' | 'exclusively' | 'otherTabs' | 'randomBytes'>;
 
 const GRACE_MS = 3_000;
@@ -39,12 +39,11 @@ const derive = (answers: Answers) => ({
   moved: movedRefsOf(answers),
 });
 
-export type AnswersState = ReturnType<typeof derive> & { pause: OutboxPause | null };
-export type AnswersFeature = Awaited<ReturnType<typeof openAnswers>>;
+type AnswersState = ReturnType<typeof derive> & { pause: OutboxPause | null };
 
 /** The user's answers. An action resolves once it is stored, and rejects if it could not be. */
 export async function openAnswers(
-  services: Needs,
+  services: Dependencies,
   database: Database,
   account: Account,
   graceMs = GRACE_MS,

@@ -1,5 +1,6 @@
 import { bytesOf } from '@changing-table/core/cities/street-cells';
 import type { Box } from '@changing-table/core/geo';
+import { DAY_MS } from '@changing-table/core/hours/wall-clock';
 import type { Network, Services, Stop } from '../../services.ts';
 import { ServerError } from '../server/server-error.ts';
 import type { Server } from '../server/server.ts';
@@ -15,7 +16,6 @@ import { downloadCells, fetchPlan } from './download.ts';
 import { findStreets, streetsIn } from './street-reads.ts';
 
 const TOPIC = 'cities';
-const NIGHTLY_MS = 24 * 60 * 60_000;
 
 interface Dependencies extends Pick<Services, 'exclusively' | 'otherTabs' | 'lifecycle'> {
   storage: Pick<Storage, 'user' | 'downloads' | 'store'>;
@@ -104,7 +104,7 @@ export async function openCities(dependencies: Dependencies) {
       if (!lifecycle.isInFront() || !(await network.isUnmetered())) return;
       const city = (await readChosen(user)).find((chosen) => chosen.id === id);
       // A time far ahead was written by a wrong clock.
-      if (city && Math.abs(tables.now() - city.attemptedAt) >= NIGHTLY_MS) await download(city);
+      if (city && Math.abs(tables.now() - city.attemptedAt) >= DAY_MS) await download(city);
     }
   }
 

@@ -23,8 +23,6 @@ interface Dependencies extends Pick<Services, 'lifecycle'> {
   tables: Pick<TablesFeature, 'nearest' | 'now'>;
 }
 
-export type GlanceFeature = ReturnType<typeof createGlance>;
-
 /** Keeps the nearest table on the widgets. It follows the user, never a point that they picked. */
 export function createGlance(surfaces: GlanceSurfaces, dependencies: Dependencies) {
   const { settings, language, location, nearest, tables } = dependencies;

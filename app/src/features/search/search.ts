@@ -5,7 +5,7 @@ import type { Network, Stop } from '../../services.ts';
 import { ServerError, type ServerFailure } from '../server/server-error.ts';
 import type { Geocoder } from './geocoder.ts';
 
-export const DEBOUNCE_MS = 300;
+const DEBOUNCE_MS = 300;
 
 export type Outcome =
   | { status: 'tooShort' | 'tooLong' }
@@ -24,8 +24,6 @@ interface Dependencies {
   fallback: Geocoder;
   network: Pick<Network, 'onReconnect'>;
 }
-
-export type SearchFeature = ReturnType<typeof createSearch>;
 
 /** The text and its results, held only in memory. */
 export function createSearch({ geocoder, fallback, network }: Dependencies) {

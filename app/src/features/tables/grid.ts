@@ -1,4 +1,4 @@
-import type { Box, Point } from '@changing-table/core/geo';
+import { latOfNorthing, northingOf, type Box, type Point } from '@changing-table/core/geo';
 
 /** A position in whole points of the map at `GRID_ZOOM`, from its top left corner. */
 export interface GridPoint {
@@ -10,17 +10,14 @@ export interface GridPoint {
 export const GRID_ZOOM = 18;
 
 const SIZE = 512 * 2 ** GRID_ZOOM;
-const RADIAN = Math.PI / 180;
 
 export function toGrid({ lat, lon }: Point): GridPoint {
   const step = (share: number) => Math.min(SIZE - 1, Math.max(0, Math.floor(share * SIZE)));
-  const north = Math.asinh(Math.tan(lat * RADIAN)) / RADIAN;
-  return { x: step(0.5 + lon / 360), y: step(0.5 - north / 360) };
+  return { x: step(0.5 + lon / 360), y: step(0.5 - northingOf(lat) / 360) };
 }
 
 export function fromGrid({ x, y }: GridPoint): Point {
-  const north = (0.5 - y / SIZE) * 360;
-  return { lat: Math.atan(Math.sinh(north * RADIAN)) / RADIAN, lon: (x / SIZE - 0.5) * 360 };
+  return { lat: latOfNorthing((0.5 - y / SIZE) * 360), lon: (x / SIZE - 0.5) * 360 };
 }
 
 /** Turns the parameter that `rectanglesOf` makes into rows. */

@@ -13,7 +13,7 @@ export type Overlay = ReadonlyMap<
   (stored: Table | null, asOf: string | null) => ShownTable | null
 >;
 
-export interface AnswersState {
+export interface OverlayState {
   overlay: Overlay;
   /** The real ref of each point that was added under a provisional one. */
   moved: ReadonlyMap<TableRef, TableRef>;

@@ -5,10 +5,10 @@ import { parseRef, type TableRef } from '@changing-table/core/osm';
 import type { Database } from '../../services.ts';
 import { areaOf } from './area.ts';
 import { closestOf, closestTo, type Wishes } from './closest.ts';
-import type { AnswersState, ShownTable } from './overlay.ts';
+import type { OverlayState, ShownTable } from './overlay.ts';
 import { pinsOf } from './pins.ts';
 import { idOf } from './rows.ts';
-import { layOver, type Shown } from './shown.ts';
+import { openShown, type Shown } from './shown.ts';
 import { availabilityOf, nowOf, type TablesState, type TablesStore } from './state.ts';
 
 export type Lookup =
@@ -20,7 +20,7 @@ export type NearestResult =
   | ({ status: 'loading' | 'unavailable' } & Pick<Nearest<ShownTable>, 'grey'>);
 
 /** What screens and other features may ask. None of it makes a request. */
-export function createReads(database: Database, store: TablesStore, answers: () => AnswersState) {
+export function createReads(database: Database, store: TablesStore, answers: () => OverlayState) {
   let latest: { revision: number; shown: Shown } | undefined;
 
   /** Reads again if the tables changed meanwhile, so that a result never mixes two states. */
@@ -29,7 +29,7 @@ export function createReads(database: Database, store: TablesStore, answers: () 
       const state = store.getState();
       const { revision, asOf } = state;
       if (latest?.revision !== revision) {
-        latest = { revision, shown: await layOver(database, answers().overlay, asOf) };
+        latest = { revision, shown: await openShown(database, answers().overlay, asOf) };
       }
       const result = await work(latest.shown, state);
       if (store.getState().revision === revision) return result;

@@ -17,10 +17,10 @@ import {
 
 const SAME_SPOT_M = 2;
 
-export type Shown = Awaited<ReturnType<typeof layOver>>;
+export type Shown = Awaited<ReturnType<typeof openShown>>;
 
 /** The stored tables as the user sees them. Every read goes through here, and so has the answers. */
-export async function layOver(database: Database, overlay: Overlay, asOf: string | null) {
+export async function openShown(database: Database, overlay: Overlay, asOf: string | null) {
   const answered = await applyOverlay(database, overlay, asOf);
   const added: ShownTable[] = [];
   for (const table of answered.values()) {

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Network, Services, Stop } from '../../services.ts';
 import type { Server } from '../server/server.ts';
 import type { Storage } from '../storage/storage.ts';
-import type { AnswersState } from './overlay.ts';
+import type { OverlayState } from './overlay.ts';
 import { createReads } from './reads.ts';
 import { startSchedule, type Schedule } from './schedule.ts';
 import { NOTHING_STORED, nowOf, type TablesState } from './state.ts';
@@ -16,7 +16,7 @@ const MIN_AREA_ZOOM = 6;
 interface Dependencies extends Pick<Services, 'exclusively' | 'otherTabs' | 'lifecycle'> {
   storage: Pick<Storage, 'downloads' | 'store'>;
   server: Server;
-  overlay: Pick<StoreApi<AnswersState>, 'getState' | 'subscribe'>;
+  overlay: Pick<StoreApi<OverlayState>, 'getState' | 'subscribe'>;
   network: Pick<Network, 'onReconnect'>;
 }
 

@@ -1,4 +1,4 @@
-import { boxOf, wrapLon, type Point } from '@changing-table/core/geo';
+import { boxOf, latOfNorthing, northingOf, wrapLon, type Point } from '@changing-table/core/geo';
 import type { LatLng, Region } from 'react-native-maps';
 import type { Camera, Viewport } from '../../../ui/map-view.ts';
 
@@ -7,9 +7,6 @@ export interface Size {
   height: number;
 }
 
-const RADIAN = Math.PI / 180;
-const northingOf = (lat: number) => Math.asinh(Math.tan(lat * RADIAN)) / RADIAN;
-const latOf = (northing: number) => Math.atan(Math.sinh(northing * RADIAN)) / RADIAN;
 const degreesPerPoint = (zoom: number) => 360 / 512 / 2 ** zoom;
 
 /** Android would wrap the edges of a whole turn onto each other. */
@@ -36,7 +33,7 @@ export function cameraOf(region: Region, { width }: Size, platform: string): Cam
   const span = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
   const edges = northingOf(latitude - latitudeDelta / 2) + northingOf(latitude + latitudeDelta / 2);
   return {
-    lat: platform === 'android' ? latOf(edges / 2) : latitude,
+    lat: platform === 'android' ? latOfNorthing(edges / 2) : latitude,
     lon: wrapLon(region.longitude),
     // Rounded, so that zoom 15 does not come back as 14.999 and cluster like 14.
     zoom: Number(Math.log2((width * degreesPerPoint(0)) / span).toFixed(2)),
@@ -46,6 +43,6 @@ export function cameraOf(region: Region, { width }: Size, platform: string): Cam
 export function viewportOf({ lat, lon, zoom }: Camera, { width, height }: Size): Viewport {
   const across = (width / 2) * degreesPerPoint(zoom);
   const up = (height / 2) * degreesPerPoint(zoom);
-  const [south, north] = [latOf(northingOf(lat) - up), latOf(northingOf(lat) + up)];
+  const [south, north] = [latOfNorthing(northingOf(lat) - up), latOfNorthing(northingOf(lat) + up)];
   return { lat, lon, zoom, box: boxOf(south, lon - across, north, lon + across) };
 }
