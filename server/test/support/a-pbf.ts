@@ -28,7 +28,13 @@ export function aPbf(...numbers: string[]): Buffer {
   const blocks = numbers.map((number, id) => {
     const strings = ['', 'addr:street', 'addr:housenumber', 'Marienplatz', number];
     const tags = [Buffer.from([1, 2]), Buffer.from([3, 4])];
-    const node = message([1, 2 * id], [2, tags[0]], [3, tags[1]], [8, 2 * 481_370_000], [9, 2 * 115_750_000]);
+    const node = message(
+      [1, 2 * id],
+      [2, tags[0]],
+      [3, tags[1]],
+      [8, 2 * 481_370_000],
+      [9, 2 * 115_750_000],
+    );
     const table = message(...strings.map((text): [number, string] => [1, text]));
     return block('OSMData', message([1, table], [2, message([1, node])]));
   });
