@@ -121,6 +121,22 @@ test('no change is named when there is none within a week', () => {
   expect(on('2027-01-09T12:00Z', 'Apr-Oct 08:00-20:00')).toEqual({ state: 'closed', change: null });
 });
 
+test.each(['Mo-Fr 9:00-5:00', '10:00-04:00', 'Mo 08:00-12:00; Tu-Fr 8-6'])(
+  '%s may mean the afternoon, so it is open only while both readings agree',
+  (text) => {
+    expect(on('2027-01-12T13:00+01:00', text)).toEqual({ state: 'open', change: null });
+    expect(on('2027-01-12T21:00+01:00', text)).toEqual(UNKNOWN);
+    expect(on('2027-01-13T07:00+01:00', text).state).toBe('closed');
+  },
+);
+
+test.each(['18:00-05:00', '18:10-04:00', '10:00-02:00', '10am-4am'])(
+  '%s is open at midnight',
+  (text) => {
+    expect(on('2027-01-13T00:00+01:00', text).state).toBe('open');
+  },
+);
+
 test('a season without times is closed in winter, but not open all summer night', () => {
   expect(on('2027-01-09T12:00Z', 'Apr-Oct').state).toBe('closed');
   expect(on('2027-06-09T01:00Z', 'Apr-Oct')).toEqual(UNKNOWN);

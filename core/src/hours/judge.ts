@@ -1,6 +1,6 @@
 import { wrapLon, type Point } from '../geo.ts';
 import type { Table } from '../table.ts';
-import { rulesOf } from './rules.ts';
+import { readingsOf, rulesOf } from './rules.ts';
 import {
   DAY_MS,
   deviceDateOf,
@@ -37,9 +37,10 @@ export function judge(venue: PlacedHours, now: number): Opening {
   const { error, warn } = console;
   console.error = console.warn = () => {};
   try {
-    const regions = REGIONS.get(venue.country ?? '');
-    if (!regions || !venue.text.includes('PH')) return judgeIn('', venue, now);
-    return regions.map((region) => judgeIn(region, venue, now)).reduce(commonGround);
+    const regions = (venue.text.includes('PH') && REGIONS.get(venue.country ?? '')) || [''];
+    return readingsOf(venue.text)
+      .flatMap((text) => regions.map((region) => judgeIn(region, { ...venue, text }, now)))
+      .reduce(commonGround);
   } catch {
     return { state: 'unknown' };
   } finally {

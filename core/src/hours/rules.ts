@@ -19,6 +19,15 @@ const MAX_PARSED = 200;
 /** Near enough to place a sunset within a minute or two. */
 const roughly = (degrees: number) => String(Math.round(degrees * 4) / 4);
 
+const MORNING_TO_MORNING =
+  /(?<![\d:.])((?:0?[7-9]|1[0-2])(?::\d\d)? ?- ?)0?([4-9])\b(?!(?::\d\d)? ?[ap]\.?m)/gi;
+
+/** `9:00-5:00` is more often an afternoon on a 12-hour clock than a place that is open all night. */
+export function readingsOf(text: string): string[] {
+  const toAfternoon = (_: string, from: string, hour: string) => `${from}${Number(hour) + 12}`;
+  return [...new Set([text, text.replace(MORNING_TO_MORNING, toAfternoon)])];
+}
+
 /** Null for text that is not opening hours. */
 export function rulesOf(text: string, { lat, lon, country, region }: Whereabouts): Rules | null {
   // Its types ask for numbers, but the library ignores a position that is not text.
