@@ -5,5 +5,5 @@ export function appLink(path: string): string {
   return `${SCHEME}://${path}`;
 }
 
-/** What Android's launcher shortcut opens. */
+/** What the control, Siri and Android's launcher shortcut open. */
 export const SHORTCUT_LINK = appLink('glance');

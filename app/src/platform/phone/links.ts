@@ -33,7 +33,7 @@ export const links: Links = {
         takeLaunchLink(isForScreens);
         if (isForScreens(url)) listener(destinationOf(url));
       });
-      const stopTaps = widgets.onTap(listener);
+      const stopTaps = widgets.onTap((url) => listener(destinationOf(url)));
       return () => {
         subscription.remove();
         stopTaps();
@@ -42,7 +42,7 @@ export const links: Links = {
   },
 };
 
-/** The launcher's shortcut names no table, so it opens one only while that can be trusted. */
+/** A shortcut names no table, so it opens one only while that can be trusted. */
 function destinationOf(url: string): string {
   if (url !== SHORTCUT_LINK) return url;
   const snapshot = widgets.read();

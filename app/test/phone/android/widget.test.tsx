@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setClockAhead } from '../support/clock.ts';
 import { device } from '../support/device.ts';
 import { WIDGET } from '../support/native/widgets.ts';
 import { launch, quit, registered, start } from '../support/phone.tsx';
@@ -17,12 +18,6 @@ async function findAndQuit() {
   await waitFor(() => expect(texts()).toContain('Café Linde'));
   await quit();
 }
-
-function setClockAhead(milliseconds) {
-  const { now } = Date;
-  jest.spyOn(Date, 'now').mockImplementation(() => now() + milliseconds);
-}
-afterEach(() => Date.now.mockRestore?.());
 
 test('check 11: the widget shows the name and distance, and its tap opens the detail from cold', async () => {
   await findAndQuit();

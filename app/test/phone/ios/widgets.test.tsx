@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { setClockAhead } from '../support/clock.ts';
 import { APP_ID, device, system } from '../support/device.ts';
 import { setAppState } from '../support/native/system.ts';
 import { launch, quit, start } from '../support/phone.tsx';
@@ -56,4 +57,13 @@ test('an old tap on the control is forgotten', async () => {
   await launch();
   await screen.findByText(/^Café Linde · 300 m/);
   expect(screen.queryByRole(...DETAIL)).toBeNull();
+});
+
+test('the control and Siri open Nearest in place of a table that is out of date', async () => {
+  await quit();
+  setClockAhead(15 * 60_000);
+  device.locationOn = false;
+  tapControl(Date.now());
+  await launch();
+  await screen.findByRole('heading', { name: 'Nearest' });
 });

@@ -1,7 +1,7 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
 import { applicationId } from 'expo-application';
 import { AppState } from 'react-native';
-import { appLink } from '../../../features/glance/app-link.ts';
+import { SHORTCUT_LINK } from '../../../features/glance/app-link.ts';
 import { parseSnapshot, type NearestSnapshot } from '../../../features/glance/snapshot.ts';
 import type { Stop } from '../../../services.ts';
 import { appGroupOf, SNAPSHOT_KEY, TAP_KEY } from '../native-names.ts';
@@ -27,7 +27,7 @@ function takeTap(): string | null {
   if (!tappedAt) return null;
   group.remove(TAP_KEY);
   const isRecent = Math.abs(Date.now() - Number(tappedAt)) < TAP_LASTS_MS;
-  return isRecent ? (read()?.link ?? appLink('nearest')) : null;
+  return isRecent ? SHORTCUT_LINK : null;
 }
 
 function onTap(listener: (link: string) => void): Stop {
