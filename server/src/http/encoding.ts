@@ -25,10 +25,13 @@ export function encodingFor(acceptEncoding = ''): Encoding {
   return negotiate(acceptEncoding, ['br', 'gzip', 'identity']) ?? 'identity';
 }
 
+export function isLong(pieces: Buffer[]): boolean {
+  return pieces.reduce((sum, piece) => sum + piece.length, 0) > TRAY_BYTES;
+}
+
 /** The pieces as one body: a short one at once, and a long one as it is read. */
 export function encode(pieces: Buffer[], encoding: Encoding, effort: Effort): Buffer | Readable {
-  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  if (length > TRAY_BYTES) return encodeAsRead(pieces, encoding, effort);
+  if (isLong(pieces)) return encodeAsRead(pieces, encoding, effort);
 
   const plain = joinOnTray(pieces);
   if (encoding === 'identity') return plain;

@@ -10,7 +10,7 @@ export interface Cacheable {
   version: string;
   /** How long a CDN may answer without asking. Apps and browsers always ask. */
   sharedSeconds: number;
-  body: (encoding: Encoding) => Buffer | Readable | Promise<Buffer>;
+  body: (encoding: Encoding) => Buffer | Readable | Promise<Buffer | Readable>;
 }
 
 export async function sendCacheable(reply: FastifyReply, cacheable: Cacheable) {

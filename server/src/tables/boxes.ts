@@ -2,7 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import type { Box } from '@changing-table/core/geo';
 import { formatBbox, widenBox } from '@changing-table/core/wire/bbox';
 import { LRUCache } from 'lru-cache';
-import { encode, type Encoding } from '../http/encoding.ts';
+import { encode, encodeAsRead, isLong, type Encoding } from '../http/encoding.ts';
+import { openInTurn } from '../http/long-replies.ts';
 import type { Cacheable } from '../http/send-cacheable.ts';
 import type { TableIndex } from './table-index.ts';
 
@@ -21,15 +22,18 @@ export function createBoxReplies(index: TableIndex, version: string): (box: Box)
     ignoreFetchAbort: true,
   });
 
+  const piecesOf = (box: Box) => jsonArray(index.within(box).map(({ json }) => json));
+
   function bodyOf(box: Box, encoding: Encoding) {
     const key = isWidenedCity(box) && encoding !== 'identity' && `${formatBbox(box)} ${encoding}`;
     const ready = key && kept.get(key);
     if (ready) return ready;
+    if (key) return kept.forceFetch(key, { context: () => encodeToKeep(piecesOf(box), encoding) });
 
-    const pieces = jsonArray(index.within(box).map(({ json }) => json));
-    return key
-      ? kept.forceFetch(key, { context: () => encodeToKeep(pieces, encoding) })
-      : encode(pieces, encoding, 'quick');
+    const pieces = piecesOf(box);
+    if (!isLong(pieces)) return encode(pieces, encoding, 'quick');
+    // Found afresh, so that a reply holds nothing while it waits.
+    return openInTurn(() => encodeAsRead(piecesOf(box), encoding, 'quick'));
   }
 
   return (box) => ({
