@@ -1,5 +1,6 @@
 import type { SearchResult } from '@changing-table/core/search/result';
 import type { Pool } from 'pg';
+import { findByParts } from './by-parts.ts';
 import { describe } from './describe.ts';
 import { rank, scoreOf, type Match } from './match.ts';
 import { findPlaces } from './places/find-places.ts';
@@ -22,8 +23,9 @@ export async function searchDatabase(pool: Pool, text: string): Promise<Findings
   const corrected = await find(pool, await correct(pool, inDoubt(readings, asTyped)));
 
   const ranked = rank([...asTyped, ...corrected]);
+  const byParts = ranked.some(({ inArea }) => inArea) ? [] : await findByParts(pool, text);
   return {
-    results: await describe(pool, ranked, text),
+    results: await describe(pool, [...byParts, ...ranked], text),
     fitWholeText: ranked.some(({ inArea, reading }) => inArea && reading.ignored === 0),
   };
 }

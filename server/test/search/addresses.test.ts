@@ -41,6 +41,11 @@ test.each([
   ['Sendlingerstr. 12', 'Sendlinger Straße 10-14, Munich, Germany'],
   ['Sendlinger Straße 10-14', 'Sendlinger Straße 10-14, Munich, Germany'],
   ['10 Downing St, London SW1A 2AA', '10 Downing Street, London, United Kingdom'],
+  ['Neues Rathaus, Marienplatz 8, D-80331 München', 'Marienplatz 8, Munich, Germany'],
+  ['Marienplatz 8 85354 Freising, Bayern, Deutschland', 'Marienplatz 8, Freising, Germany'],
+  ['Hôtel Bleu\n99 Rue de Rivoli\n75001 Paris', 'Rue de Rivoli, Paris, France'],
+  ['Marienplatz 8, 14467 Potsdam', 'Potsdam, Brandenburg, Germany'],
+  ['Paris, Rivoli, Frankenland', 'Paris, Île-de-France, France'],
   ['rivoli', 'Rue de Rivoli, Paris, France'],
 ])('"%s" finds %s first', async (text, label) => {
   await add(EXTRACT);

@@ -4,7 +4,8 @@ import { searchResultSchema } from '@changing-table/core/search/result';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { importPlaces } from '../../src/search/places/load-places.ts';
-import { aFile, dumpLine, useSearch } from '../support/a-search.ts';
+import { aFile } from '../support/a-file.ts';
+import { dumpLine, useSearch } from '../support/a-search.ts';
 
 const search = useSearch();
 
@@ -39,6 +40,13 @@ test.each([
   ['München, Bayern', 'München, Munich, Bavaria, Germany'],
   ['80331 München', 'München, Munich, Bavaria, Germany'],
   ['Berlin-Kreuzberg', 'Kreuzberg, State of Berlin, Germany'],
+  ['Hotel Adlon, Unter den Linden 77, 10117 Berlin', 'Berlin, Germany'],
+  ['350 5th Ave, New York, NY 10118, USA', 'New York City, New York, United States'],
+  ['1 Main St, Paris, TX 75460', 'Paris, Texas, United States'],
+  ['London Road 5, Freising', 'Freising, Bavaria, Germany'],
+  ['Domberg 27 85354 Freising', 'Freising, Bavaria, Germany'],
+  ['Via Berlino 5, 3011 Bern ZZ', 'Bern, Switzerland'],
+  ['Hotel Sacher Wien', 'Wien, Vienna, Austria'],
   ['Deutschland', 'Deutschland, Germany'],
 ])('"%s" finds %s first', async (text, label) => {
   expect((await search.labels(text))[0]).toBe(label);

@@ -28,6 +28,9 @@ test('97% of 300 random towns, typed as people do, are in the first five', async
   expect((await search.labels('Lodnon'))[0]).toBe('London, England, United Kingdom');
   expect((await search.labels('St Louis'))[0]).toBe('St. Louis, Missouri, United States');
   expect((await search.labels('Paris, Texas'))[0]).toBe('Paris, Texas, United States');
+  expect((await search.labels('221B Baker Street, London'))[0]).toMatch(/^London, England/);
+  expect((await search.labels('Via Roma 5, 50122 Firenze FI, Italia'))[0]).toMatch(/^Firenze/);
+  expect(await search.labels('Statue of Liberty')).toEqual([]);
   expect((await search.labels('Hanoi'))[0]).toBe('Hanoi, Vietnam');
   expect((await search.results('New York'))[0]).toMatchObject({ kind: 'town' });
   expect((await search.results('Japan'))[0]).toMatchObject({ kind: 'region' });

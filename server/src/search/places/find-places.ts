@@ -21,14 +21,7 @@ export async function findPlaces(pool: Pool, readings: Reading[]) {
     ...splitsOf(area).map(([key]) => key),
   ]);
   const prefixes = readings.filter(canBeUnfinished).map(({ key }) => key);
-  const { rows } = await pool.query<Row>({
-    name: 'find places',
-    text: FIND,
-    values: [[...new Set(wholeKeys)], prefixes, prefixes.map(lastKeyWith)],
-  });
-
-  const byKey = new Map<string, Row[]>();
-  for (const row of rows) byKey.set(row.key, [...(byKey.get(row.key) ?? []), row]);
+  const { rows, byKey } = await selectNames(pool, wholeKeys, prefixes);
 
   const known = new Map<string, Place[]>();
   const placesCalled: PlacesCalled = (words) => {
@@ -46,14 +39,37 @@ export async function findPlaces(pool: Pool, readings: Reading[]) {
     const named = canBeUnfinished(reading)
       ? rows.filter(({ key }) => key.startsWith(reading.key))
       : (byKey.get(reading.key) ?? []);
-    return named.flatMap((place): PlaceMatch[] => {
-      const { key, weight, spellings } = place;
+    return named.flatMap((place) => {
       const inArea = liesIn(reading)(place) || placesCalled(reading.area).some(surrounds(place));
-      const exact = key === reading.key;
-      return inArea || reading.leads ? [{ reading, place, weight, spellings, exact, inArea }] : [];
+      return inArea || reading.leads ? matchOf(reading, place, inArea) : [];
     });
   });
   return { matches, placesCalled };
+}
+
+/** Every place that is called just as a reading says, wherever it lies. */
+export async function findNamesakes(pool: Pool, readings: Reading[]): Promise<PlaceMatch[]> {
+  const keys = readings.map(({ key }) => key);
+  const { byKey } = await selectNames(pool, keys, []);
+  return readings.flatMap((reading) =>
+    (byKey.get(reading.key) ?? []).map((place) => matchOf(reading, place, false)),
+  );
+}
+
+function matchOf(reading: Reading, place: Row, inArea: boolean): PlaceMatch {
+  const { key, weight, spellings } = place;
+  return { reading, place, weight, spellings, exact: key === reading.key, inArea };
+}
+
+async function selectNames(pool: Pool, wholeKeys: string[], prefixes: string[]) {
+  const { rows } = await pool.query<Row>({
+    name: 'find places',
+    text: FIND,
+    values: [[...new Set(wholeKeys)], prefixes, prefixes.map(lastKeyWith)],
+  });
+  const byKey = new Map<string, Row[]>();
+  for (const row of rows) byKey.set(row.key, [...(byKey.get(row.key) ?? []), row]);
+  return { rows, byKey };
 }
 
 // A large town has several names with one prefix.
@@ -79,7 +95,7 @@ function splitsOf(words: string[]): [key: string, rest: string[]][] {
 }
 
 /** "Texas", "TX" and "USA" for one Paris. */
-function liesIn(reading: Pick<Reading, 'area' | 'leads'>) {
+export function liesIn(reading: Pick<Reading, 'area' | 'leads'>) {
   return (place: Place) => reading.area.length === 0 || namesArea(reading, areaKeysOf(place));
 }
 

@@ -21,7 +21,7 @@ export type Slip = 'missed' | 'swapped' | 'wrong' | 'extra';
 const MOST_WORDS = 12;
 const HOUSE_NUMBER = /^\d{1,5}\p{L}?$/u;
 
-const hasNoDigit = (word: string) => !/\d/.test(word);
+export const hasNoDigit = (word: string) => !/\d/.test(word);
 
 /** Takes each run of words as the name in turn. The data decide which reading was meant. */
 export function readingsOf(text: string): Reading[] {
