@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { expect, test } from 'vitest';
 import { aWorld, eventually } from '../support/a-server.ts';
 
@@ -81,4 +82,22 @@ test('search follows the mirror on every server, and holds only listed tables', 
   world.standIn.history.retag('node/1', { changing_table: 'no' });
   world.standIn.history.retag('node/2', { access: null });
   await eventually(names).toEqual(['Café Privat']);
+});
+
+test('edits keep arriving while many searches are stuck', async () => {
+  const { standIn, database, startLoaded } = await aWorld([place(1, CAFE)]);
+  const server = await startLoaded();
+  await eventually(labels(server, 'Germany')).toContain('Germany');
+  const obstacle = new pg.Client(database.url);
+  await obstacle.connect();
+  await obstacle.query('BEGIN; LOCK TABLE place_names');
+
+  const searches = Array.from({ length: 30 }, () => server.request(path('Berlin')));
+  const stuck = `SELECT FROM pg_locks WHERE relation = 'place_names'::regclass AND NOT granted`;
+  await eventually(async () => (await obstacle.query(stuck)).rowCount).toBeGreaterThanOrEqual(5);
+  standIn.history.remove('node/1');
+  await eventually(server.tables).toEqual([]);
+
+  await obstacle.end();
+  await Promise.all(searches);
 });
