@@ -1,8 +1,7 @@
-import { resolve } from 'node:path';
 import type { Pool } from 'pg';
 import { openDatabase } from '../database/open-database.ts';
 import { createLog } from '../log.ts';
-import { runCommand } from './run-command.ts';
+import { runCommand, typedPath } from './run-command.ts';
 
 /** Runs a command that takes one file, and prints the line that it resolves to. */
 export function importFile(usage: string, work: (pool: Pool, path: string) => Promise<string>) {
@@ -11,8 +10,7 @@ export function importFile(usage: string, work: (pool: Pool, path: string) => Pr
     if (!file || others.length > 0) throw new Error(`Name one file: ${usage}`);
     const pool = await openDatabase(databaseUrl, createLog(logLevel));
     try {
-      // npm runs scripts in the project's root, and tells where the command was typed.
-      console.log(await work(pool, resolve(process.env.INIT_CWD ?? '', file)));
+      console.log(await work(pool, typedPath(file)));
     } finally {
       await pool.end();
     }

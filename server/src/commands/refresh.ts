@@ -1,16 +1,14 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { openDatabase } from '../database/open-database.ts';
 import { createLog } from '../log.ts';
 import { refresh } from '../mirror/refresh.ts';
-import { runCommand } from './run-command.ts';
+import { runCommand, typedPath } from './run-command.ts';
 
 await runCommand(async (settings) => {
   const { values } = parseArgs({
     options: { force: { type: 'boolean' }, file: { type: 'string' } },
   });
-  // npm runs a script in the project's root, wherever it was called from.
-  const file = values.file && resolve(process.env.INIT_CWD ?? '', values.file);
+  const file = values.file && typedPath(values.file);
 
   const log = createLog('warn');
   const pool = await openDatabase(settings.databaseUrl, log);

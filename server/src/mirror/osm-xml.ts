@@ -14,6 +14,7 @@ export const MOST_OBJECT_BYTES = 16e6;
 export async function* readOsmXml(
   source: AsyncIterable<Uint8Array>,
   root: 'osmChange' | 'osm',
+  mostBytes = MOST_XML_BYTES,
 ): AsyncGenerator<OsmElement[]> {
   const batch: OsmElement[] = [];
   const read = { inAll: 0, inObject: 0 };
@@ -23,8 +24,8 @@ export async function* readOsmXml(
   });
 
   for await (const chunk of readText(source)) {
-    if ((read.inAll += chunk.length) > MOST_XML_BYTES) {
-      throw new Error(`It is larger than the limit of ${MOST_XML_BYTES / 1e6} MB`);
+    if ((read.inAll += chunk.length) > mostBytes) {
+      throw new Error(`It is larger than the limit of ${mostBytes / 1e6} MB`);
     }
     if ((read.inObject += chunk.length) > MOST_OBJECT_BYTES) {
       throw new Error(`One object is larger than the limit of ${MOST_OBJECT_BYTES / 1e6} MB`);

@@ -1,7 +1,8 @@
 import type { OsmKey, Tags } from '@changing-table/core/osm';
 import type { TaggedPlace } from '@changing-table/core/tags/read-table';
 import type { Pool, PoolClient } from 'pg';
-import { inTransaction } from './transaction.ts';
+import { selectInBatches } from '../database/select-in-batches.ts';
+import { inTransaction } from '../database/transaction.ts';
 
 export interface MirrorStatus {
   /** Changes when the database is rebuilt or restored. */
@@ -47,10 +48,7 @@ export function readMirror<T>(
 
 async function* batches(client: PoolClient, after: number, { revision }: MirrorStatus) {
   if (after === revision) return;
-  await client.query(`DECLARE changed CURSOR FOR ${ROWS}`, [after]);
-  for (;;) {
-    const { rows } = await client.query<Selected>('FETCH 1000 FROM changed');
-    if (rows.length === 0) return;
+  for await (const rows of selectInBatches<Selected>(client, ROWS, [after])) {
     yield rows.map(toMirrorRow);
   }
 }

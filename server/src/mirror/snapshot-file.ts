@@ -26,14 +26,14 @@ export async function readSnapshotFile(path: string): Promise<Snapshot> {
 }
 
 /** Its newest edit is a safe date for the file. */
-async function readMapFile(path: string): Promise<Snapshot> {
+export async function readMapFile(path: string, mostObjects = MOST_OBJECTS): Promise<Snapshot> {
   // A file may hold several versions of an object, oldest first.
   const latest = new Map<TableRef, OsmElement>();
   for await (const batch of readOsmXml(createReadStream(path), 'osm')) {
     for (const element of batch) latest.set(refOfElement(element), element);
-    if (latest.size > MOST_OBJECTS) {
+    if (latest.size > mostObjects) {
       throw new Error(
-        `It holds over ${MOST_OBJECTS} objects. It must hold only tables, ${AS_FILTERED}`,
+        `It holds over ${mostObjects} objects. It must hold only tables, ${AS_FILTERED}`,
       );
     }
   }

@@ -53,7 +53,7 @@ async function tombstonesFor(client: PoolClient, snapshot: Snapshot, force: bool
   if (lost.length > believable && !force) {
     throw new Error(
       `It lacks ${lost.length} of the ${tables.length} stored tables. ` +
-        'If they are really gone, refresh with --force',
+        'If they are really gone, run: npm run refresh -- --force',
     );
   }
   const untagged = new Set(snapshot.sightings.filter(({ tags }) => !tags).map(({ ref }) => ref));

@@ -2,7 +2,7 @@ import type { Pool, PoolClient } from 'pg';
 import { isServedDifferently, merge } from './merge.ts';
 import { selectRows, upsertRows } from './rows.ts';
 import type { Sighting } from './sighting.ts';
-import { inTransaction } from './transaction.ts';
+import { inTransaction } from '../database/transaction.ts';
 
 export interface Progress {
   /** Differs after each diff and each snapshot. */
@@ -92,4 +92,5 @@ export async function recordSnapshot(client: PoolClient, base: number, completeU
        refreshes = refreshes + 1, refreshed_at = written_at`,
     [new Date(base), new Date(completeUntil)],
   );
+  await client.query('DELETE FROM overpass_pauses');
 }

@@ -1,4 +1,5 @@
 import manifest from '../../package.json' with { type: 'json' };
+import { PauseError } from './back-off.ts';
 
 export interface Call {
   /** How the service's owners can reach this server's operator: a web or mail address. */
@@ -11,17 +12,15 @@ export interface Call {
 }
 
 /** A reply with any status but 200. */
-export class StatusError extends Error {
+export class StatusError extends PauseError {
   readonly status: number;
-  /** The least time to leave the service alone. */
-  readonly pauseMs: number;
 
   constructor({ status, headers, url }: Response) {
-    super(`${new URL(url).host} answered with HTTP ${status}`);
-    this.status = status;
     // Overpass asks for 30 s after a 429, and says so only in its manual.
     const seconds = /^\d{1,5}$/.exec(headers.get('retry-after') ?? '')?.[0];
-    this.pauseMs = 1000 * Number(seconds ?? ([429, 509].includes(status) ? 30 : 0));
+    const pauseMs = 1000 * Number(seconds ?? ([429, 509].includes(status) ? 30 : 0));
+    super(`${new URL(url).host} answered with HTTP ${status}`, pauseMs);
+    this.status = status;
   }
 }
 

@@ -3,9 +3,9 @@ import { toOsmChange } from '@changing-table/dev/osm/xml';
 import fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
-import { MOST_STATE_BYTES, parseState } from '../../src/mirror/feed.ts';
-import { MOST_OBJECT_BYTES, readOsmXml } from '../../src/mirror/osm-xml.ts';
-import { MOST_REPLY_BYTES, readManifest, readReply } from '../../src/mirror/overpass-replies.ts';
+import { parseState } from '../../src/mirror/feed.ts';
+import { readOsmXml } from '../../src/mirror/osm-xml.ts';
+import { readManifest, readReply } from '../../src/mirror/overpass-replies.ts';
 import { around, oldTables, SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
 
 const aMirror = useMirrors();
@@ -127,33 +127,4 @@ test('a reply with a base in another form names that field', async () => {
 test('entities that a diff declares itself are not expanded', async () => {
   const file = '<!DOCTYPE osmChange [<!ENTITY a "aaaa">]><osmChange generator="&a;"/>';
   await expect(readDiff(inChunks(file))).rejects.toThrow('undefined entity');
-});
-
-describe('refuses at its limit', () => {
-  test.each([
-    ['an endless value', '<osmChange><node id="', '1'],
-    ['an endless way', '<osmChange><way id="1" version="1">', '<nd ref="1234567890"/>'],
-  ])('a diff with %s', async (_, start, filler) => {
-    let sent = 0;
-    async function* endless() {
-      yield Buffer.from(start);
-      const chunk = Buffer.from(filler.repeat(10_000));
-      for (;;) yield ((sent += chunk.length), chunk);
-    }
-    await expect(readDiff(endless())).rejects.toThrow('larger than the limit of');
-    expect(sent).toBeLessThan(MOST_OBJECT_BYTES * 1.1);
-  });
-
-  test('a state file', async () => {
-    const { faults, follow } = await aMirror();
-    faults.inject(/state\.txt/, { status: 200, body: STATE.padEnd(MOST_STATE_BYTES + 1) });
-    await expect(follow()).rejects.toThrow('sent more than the limit of');
-  });
-
-  test('a manifest', async () => {
-    const { faults, refresh } = await aMirror();
-    const body = Buffer.alloc(MOST_REPLY_BYTES.manifest + 1, 'x');
-    faults.inject(/interpreter/, { status: 200, body });
-    await expect(refresh()).rejects.toThrow('sent more than the limit of');
-  });
 });

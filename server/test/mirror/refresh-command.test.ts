@@ -1,21 +1,15 @@
 import { toOsmChange, toOsmFile } from '@changing-table/dev/osm/xml';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { basename, dirname, join } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { aFile } from '../support/a-file.ts';
 import { around, HOUR, oldTables, SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
 import { aWorld, eventually } from '../support/a-server.ts';
 import { spawnCommand } from '../support/spawn-command.ts';
 
 const aMirror = useMirrors();
 
-async function aFile(contents, name = 'all tables.osm') {
-  const folder = await mkdtemp(join(tmpdir(), 'tables-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await writeFile(join(folder, name), contents);
-  return join(folder, name);
-}
+const aMapFile = (contents, name = 'all tables.osm') => aFile(name, contents);
 
 test('beside a running server it refuses a great loss, and takes it with --force', async () => {
   const { standIn, env, startLoaded } = await aWorld(oldTables(100));
@@ -43,7 +37,7 @@ test('a first load from a week-old file catches up from the feed, without Overpa
   history.addWay(around(SPOT), TABLE);
   history.addRelation([{ type: 'way', ref: 1, role: 'outer' }], TABLE);
   history.addNode(SPOT, { changing_table: 'no' });
-  const file = await aFile(gzipSync(toOsmFile(history.view().all())), 'tables.osm.gz');
+  const file = await aMapFile(gzipSync(toOsmFile(history.view().all())), 'tables.osm.gz');
   for (let day = 0; day < 7; day++) {
     history.addNode(SPOT, TABLE);
     feed.publish();
@@ -61,7 +55,7 @@ test('a first load from a week-old file catches up from the feed, without Overpa
 
 test('a file that was saved on Windows gives the same tables', async () => {
   const { history, refresh, served, truth } = await aMirror({ loaded: false });
-  const file = await aFile(`\uFEFF${toOsmFile(history.view().all()).replaceAll('\n', '\r\n')}`);
+  const file = await aMapFile(`\uFEFF${toOsmFile(history.view().all()).replaceAll('\n', '\r\n')}`);
   await refresh({ file });
   expect(await served()).toEqual(truth());
 });
@@ -72,7 +66,7 @@ test('an Overpass reply that was saved elsewhere gives the same tables', async (
     osm3s: { timestamp_osm_base: history.view().timestamp },
     elements: [...oldTables(3), { type: 'count', id: 0, tags: { total: '3' } }],
   };
-  await refresh({ file: await aFile(`\uFEFF${JSON.stringify(reply)}`, 'export.JSON') });
+  await refresh({ file: await aMapFile(`\uFEFF${JSON.stringify(reply)}`, 'export.JSON') });
   expect(await served()).toEqual(truth());
 });
 
@@ -81,18 +75,18 @@ test('of a file with every version of each object, only the last counts', async 
   history.remove(history.addNode(SPOT, TABLE));
   history.retag(history.addNode(SPOT, TABLE), { changing_table: 'no' });
   history.retag(history.addNode(SPOT, TABLE), { fee: 'no' });
-  await refresh({ file: await aFile(toOsmFile(history.edits)) });
+  await refresh({ file: await aMapFile(toOsmFile(history.edits)) });
   expect(await served()).toEqual(truth());
 });
 
 test.each([
-  ['is cut short', (xml) => aFile(xml.slice(0, -20)), 'It is cut short or not XML'],
-  ['is empty', () => aFile(''), 'It is cut short or not XML'],
-  ['is a diff', () => aFile(toOsmChange([])), 'It begins with <osmChange>, not <osm>'],
-  ['is PBF', () => aFile('', 'planet.osm.pbf'), 'osmium tags-filter'],
-  ['has no versions', (xml) => aFile(xml.replaceAll(' version="1"', '')), 'no valid version'],
-  ['has no tables', (xml) => aFile(xml.replaceAll('yes', 'no')), 'It holds no changing tables'],
-  ['is not there', async () => `${await aFile('')}.gone`, 'no such file'],
+  ['is cut short', (xml) => aMapFile(xml.slice(0, -20)), 'It is cut short or not XML'],
+  ['is empty', () => aMapFile(''), 'It is cut short or not XML'],
+  ['is a diff', () => aMapFile(toOsmChange([])), 'It begins with <osmChange>, not <osm>'],
+  ['is PBF', () => aMapFile('', 'planet.osm.pbf'), 'osmium tags-filter'],
+  ['has no versions', (xml) => aMapFile(xml.replaceAll(' version="1"', '')), 'no valid version'],
+  ['has no tables', (xml) => aMapFile(xml.replaceAll('yes', 'no')), 'It holds no changing tables'],
+  ['is not there', async () => `${await aMapFile('')}.gone`, 'no such file'],
 ])('a file that %s is refused', async (_, write, reason) => {
   const { history, refresh, read } = await aMirror({ loaded: false });
   const file = await write(toOsmFile(history.view().all()));

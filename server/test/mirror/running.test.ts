@@ -1,6 +1,5 @@
 import { OVERPASS_FAULTS } from '@changing-table/dev/osm/known-faults';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { refreshIfDue } from '../../src/mirror/refresh.ts';
+import { expect, onTestFinished, test } from 'vitest';
 import { startMirror } from '../../src/mirror/start-mirror.ts';
 import { SPOT, TABLE, useMirrors } from '../support/a-mirror.ts';
 import { clientOf, eventually } from '../support/a-server.ts';
@@ -23,20 +22,6 @@ test('a first load that fails is tried again, and the log says why', async () =>
   const failures = logged.filter(({ msg }) => msg === 'Cannot refresh the tables');
   expect(failures).toHaveLength(2);
   expect(failures[0].reason).toContain('Query timed out');
-});
-
-test.each([
-  ['2026-03-01T12:00:00Z', '2026-03-02T02:42:00Z', false],
-  ['2026-03-01T12:00:00Z', '2026-03-02T02:43:00Z', true],
-  ['2026-03-02T02:43:00.5Z', '2026-03-02T23:59:00Z', false],
-  ['2026-02-20T02:44:00Z', '2026-03-02T15:00:00Z', true],
-])('after a refresh at %s, one is due at %s: %s', async (last, now, isDue) => {
-  vi.setSystemTime(now);
-  onTestFinished(() => void vi.useRealTimers());
-  const { mirror, requests } = await aMirror();
-  await mirror.pool.query('UPDATE mirror SET refreshed_at = $1', [last]);
-  await refreshIfDue(mirror);
-  expect(requests.length > 1).toBe(isDue);
 });
 
 test('edits keep arriving while Overpass is silent, and a stop does not wait for it', async () => {

@@ -8,7 +8,8 @@ import { hasRealData, realData } from '../../../core/test/support/real-data.ts';
 import { importAddresses } from '../../src/search/addresses/import-addresses.ts';
 import { pbfExtract } from '../../src/search/addresses/pbf.ts';
 import { aPbf } from '../support/a-pbf.ts';
-import { aFile, dumpLine, useSearch } from '../support/a-search.ts';
+import { aFile } from '../support/a-file.ts';
+import { dumpLine, useSearch } from '../support/a-search.ts';
 
 const search = useSearch();
 const PBF = aPbf('1', '2');

@@ -5,7 +5,8 @@ import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readDump } from '../../src/search/places/dump.ts';
 import { importPlaces, loadPlacesDownTo } from '../../src/search/places/load-places.ts';
-import { aFile, dumpLine, useSearch } from '../support/a-search.ts';
+import { aFile } from '../support/a-file.ts';
+import { dumpLine, useSearch } from '../support/a-search.ts';
 
 const search = useSearch(null);
 const load = (population, signal?) =>

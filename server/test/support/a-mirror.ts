@@ -17,7 +17,7 @@ import { keptLog } from './kept-log.ts';
 
 export const HOUR = 3_600_000;
 export const EMPTY_DATABASE =
-  'DELETE FROM mirror; DELETE FROM osm_objects; INSERT INTO mirror DEFAULT VALUES';
+  'DELETE FROM mirror; DELETE FROM osm_objects; DELETE FROM overpass_pauses; INSERT INTO mirror DEFAULT VALUES';
 export const TABLE = { amenity: 'toilets', changing_table: 'yes' };
 export const SPOT = { lat: 52.5, lon: 13.4 };
 

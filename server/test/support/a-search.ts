@@ -1,10 +1,7 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { TINY_PLACES } from '@changing-table/dev/places/tiny-places';
 import { createThrowawayDatabase } from '@changing-table/dev/postgres';
 import type { Pool } from 'pg';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { openDatabase } from '../../src/database/open-database.ts';
 import { createLog } from '../../src/log.ts';
 import { importPlaces } from '../../src/search/places/load-places.ts';
@@ -43,13 +40,6 @@ export function useSearch(places: string | null = TINY_PLACES) {
     await database.drop();
   });
   return search;
-}
-
-export async function aFile(name: string, content: string | Uint8Array) {
-  const folder = await mkdtemp(join(tmpdir(), 'changing-table-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await writeFile(join(folder, name), content);
-  return join(folder, name);
 }
 
 /** A line of a GeoNames dump, for a town in Bavaria unless told otherwise. */

@@ -80,6 +80,6 @@ test.each([
   const cause = await call(fault).catch((error) => error);
   vi.useFakeTimers({ toFake: ['performance'] });
   const backOff = createBackOff({ firstMs: 10, longestMs: 50 });
-  backOff.failed(new AggregateError([new Error('wrapped', { cause })]));
+  backOff.failed(new Error('wrapped', { cause }));
   expect(backOff.remainingMs()).toBe(pauseMs);
 });

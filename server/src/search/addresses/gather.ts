@@ -1,7 +1,7 @@
 import type { OsmType } from '@changing-table/core/osm';
 import { firstText } from '@changing-table/core/tags/words';
 import type { PoolClient } from 'pg';
-import { insertRows } from '../insert-rows.ts';
+import { insertRows } from '../../database/insert-rows.ts';
 import { ADDRESS_KEYS, addressOf, storable, type Address } from '../sites/address.ts';
 import type { Extract, MapObject } from './extract.ts';
 

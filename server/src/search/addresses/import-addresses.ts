@@ -1,6 +1,7 @@
 import type { OsmType } from '@changing-table/core/osm';
 import type { Pool, PoolClient } from 'pg';
-import { inTransaction } from '../../mirror/transaction.ts';
+import { selectInBatches } from '../../database/select-in-batches.ts';
+import { inTransaction } from '../../database/transaction.ts';
 import { insertSites, SITE_WEIGHT, type Site } from '../sites/site.ts';
 import type { Extract } from './extract.ts';
 import { gather } from './gather.ts';
@@ -25,21 +26,17 @@ export function importAddresses(
   });
 }
 
+type Gathered = Omit<Site, 'name' | 'imported' | 'source'>;
+
 async function store(client: PoolClient, select: string, source: string): Promise<number> {
-  await client.query(`DECLARE gathered CURSOR FOR ${select}`);
   let count = 0;
-  for (;;) {
-    const { rows } = await client.query<Omit<Site, 'name' | 'imported' | 'source'>>(
-      'FETCH 1000 FROM gathered',
-    );
-    if (rows.length === 0) break;
+  for await (const rows of selectInBatches<Gathered>(client, select)) {
     await insertSites(
       client,
       rows.map((row) => ({ ...row, name: null, imported: true, source })),
     );
     count += rows.length;
   }
-  await client.query('CLOSE gathered');
   return count;
 }
 

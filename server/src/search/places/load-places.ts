@@ -1,6 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
-import { inTransaction } from '../../mirror/transaction.ts';
-import { insertRows } from '../insert-rows.ts';
+import { inTransaction } from '../../database/transaction.ts';
+import { insertRows } from '../../database/insert-rows.ts';
 import { placesOf } from './gazetteer.ts';
 import type { NewPlace, Place, PlaceName } from './place.ts';
 

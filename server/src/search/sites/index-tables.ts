@@ -2,7 +2,7 @@ import { refOf } from '@changing-table/core/osm';
 import { readTable, TAG_RULES_VERSION } from '@changing-table/core/tags/read-table';
 import type { Pool } from 'pg';
 import { readMirror, type MirrorRow } from '../../mirror/read-mirror.ts';
-import { inTransaction } from '../../mirror/transaction.ts';
+import { inTransaction } from '../../database/transaction.ts';
 import { addressOf, storable } from './address.ts';
 import { insertSites, SITE_WEIGHT, type Site } from './site.ts';
 

@@ -1,7 +1,7 @@
 import type { Point } from '@changing-table/core/geo';
 import { keyOf } from '@changing-table/core/search/text';
 import type { PoolClient } from 'pg';
-import { insertRows } from '../insert-rows.ts';
+import { insertRows } from '../../database/insert-rows.ts';
 import { endingKeysOf, wholeKeysOf } from '../keys.ts';
 import type { Address } from './address.ts';
 
