@@ -38,7 +38,7 @@ describe('refuses at its limit', () => {
 
   test('a state file', async () => {
     const { faults, follow } = await aMirror();
-    faults.inject(/state\.txt/, { status: 200, body: STATE.padEnd(MOST_STATE_BYTES + 1) });
+    faults.inject(/state\.txt/, { status: 200, body: '#'.repeat(MOST_STATE_BYTES + 1) });
     await expect(follow()).rejects.toThrow('sent more than the limit of');
   });
 
