@@ -36,7 +36,7 @@ const WAYS = {
 } satisfies Record<string, (town: Town, random: Random) => string>;
 
 export type Way = keyof typeof WAYS;
-export const EVERY_WAY = Object.keys(WAYS) as Way[];
+const EVERY_WAY = Object.keys(WAYS) as Way[];
 
 /** Random towns of over 15,000 people, each as somebody might type it. */
 export async function typedTowns(count: number, seed: number, ways = EVERY_WAY) {

@@ -4,8 +4,14 @@ import { z } from 'zod';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url).href);
 
+/** fetch refuses such an address, and quotes it in the error that would then be logged. */
+const withoutPassword = z.refine<string>((url) => !/^https?:\/*[^/?#]*@/i.test(url), {
+  error: 'must not hold a user name or password',
+});
+
 const address = z
   .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
+  .check(withoutPassword)
   .transform((url) => url.replace(/\/+$/, ''));
 
 const commaSeparated = z.string().transform((text) => text.split(/\s*,\s*/).filter(Boolean));
@@ -44,7 +50,7 @@ const settingsSchema = z
       .optional(),
     PHOTON_URL: address.optional(),
     PLACES_FILE: z.string().optional(),
-    BASEMAP: z.string().optional(),
+    BASEMAP: z.string().check(withoutPassword).optional(),
     WEB_APP: z
       .string()
       .transform((folder) => resolve(folder))

@@ -45,3 +45,12 @@ test('a refused database address is not repeated, as it may hold a password', ()
     /^DATABASE_URL must start with postgres:\/\/\.$/,
   );
 });
+
+test.each(['OVERPASS_URL', 'REPLICATION_URL', 'OSM_API_URL', 'PHOTON_URL', 'BASEMAP'])(
+  '%s with a password is refused without repeating it',
+  (name) => {
+    expect(() => readSettings({ DATABASE_URL, [name]: 'https://me:secret@localhost/a' })).toThrow(
+      new RegExp(`^${name} must not hold a user name or password\\.$`),
+    );
+  },
+);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Box } from '../geo.ts';
 
 /** Four numbers at full precision take about a hundred. */
-export const MAX_BBOX_LENGTH = 200;
+const MAX_BBOX_LENGTH = 200;
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const SHAPE = 'must be four numbers: south,west,north,east';

@@ -34,9 +34,7 @@ const SILENCES_PER_CALL = 20;
 export async function* download(url: string | URL, call: Call): AsyncGenerator<Uint8Array> {
   const { contact, maxBytes, silenceMs, form, signal } = call;
   signal?.throwIfAborted();
-  const { host, username, password } = new URL(url);
-  // fetch refuses these too, but quotes them in its error.
-  if (username || password) throw new Error(`The address of ${host} must not hold a password`);
+  const { host } = new URL(url);
   const request = new AbortController();
   const giveUp = (reason: string) => request.abort(new Error(`${host} ${reason}`));
   const silence = setTimeout(giveUp, silenceMs, `was silent for ${silenceMs / 1000} s`);

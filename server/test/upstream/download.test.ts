@@ -45,13 +45,6 @@ test.each([
   expect(message).not.toContain('secret');
 });
 
-test('an address with a password is refused without repeating it', async () => {
-  const url = osm.url.replace('//', '//me:secret@');
-  await expect(text(download(url, { maxBytes: 1000, silenceMs: 30_000 }))).rejects.toThrow(
-    /^The address of 127\.0\.0\.1:\d+ must not hold a password$/,
-  );
-});
-
 test('the size limit counts inflated bytes', async () => {
   const body = gzipSync('x'.repeat(1001));
   const headers = { 'content-encoding': 'gzip' };

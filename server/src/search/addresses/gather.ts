@@ -8,7 +8,7 @@ import type { Extract, MapObject } from './extract.ts';
 export const WANTED_KEYS = [...ADDRESS_KEYS, 'name', 'highway', 'place'];
 
 /** A relation is placed by its ways and a way by its nodes, which come earlier in a file. */
-export const PASSES: OsmType[] = ['relation', 'way', 'node'];
+const PASSES: OsmType[] = ['relation', 'way', 'node'];
 
 const NOT_STREETS = ['platform', 'bus_stop', 'proposed', 'elevator', 'corridor'];
 
