@@ -38,6 +38,8 @@ export interface MapViewProps {
   flag?: Point & { label: string; onDrag?: (point: Point) => void };
   /** Points along the bottom edge that cards cover. The map keeps its maker's credit above them. */
   coveredBottom?: number;
+  /** Whom the screen must credit for the streets. A phone's map draws its own logo instead. */
+  onCreditChange?: (credit: string | undefined) => void;
   /** Drawn over the blank grid and under the markers. */
   streets?: Streets;
   /** Called once the map knows its size, without waiting for tiles, and after each move. */

@@ -22,6 +22,7 @@ export function MarkerMap({ at, user, onMove }: Props) {
   const [camera, setCamera] = useState({ ...at, zoom: BUILDING_ZOOM });
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [followed, setFollowed] = useState(at);
+  const [streetsCredit, setStreetsCredit] = useState<string>();
   const savedStreets = useSavedStreets(viewport);
 
   if (at !== followed) {
@@ -38,12 +39,13 @@ export function MarkerMap({ at, user, onMove }: Props) {
         user={user}
         flag={{ ...at, label: i18n.t('The new table'), onDrag: onMove }}
         onViewportChange={setViewport}
+        onCreditChange={setStreetsCredit}
         onPress={onMove}
         coveredBottom={CREDIT_HEIGHT}
         {...savedStreets}
       />
       <View style={styles.credit}>
-        <MapCredit />
+        <MapCredit streetsCredit={streetsCredit} />
       </View>
     </>
   );

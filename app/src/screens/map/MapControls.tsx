@@ -25,13 +25,14 @@ import { NearestCard } from './NearestCard.tsx';
 interface Props {
   viewport: Viewport | null;
   hidden: boolean;
+  streetsCredit: string | undefined;
   onLocate: () => void;
   /** Says how much of the map's bottom edge is covered. */
   onCover: (points: number) => void;
 }
 
 /** Everything that floats over the map. Touches between its parts reach the map. */
-export function MapControls({ viewport, hidden, onLocate, onCover }: Props) {
+export function MapControls({ viewport, hidden, streetsCredit, onLocate, onCover }: Props) {
   const insets = useSafeAreaInsets();
   const location = useStore(useFeatures().location.store);
   const contribute = useContribute();
@@ -63,7 +64,7 @@ export function MapControls({ viewport, hidden, onLocate, onCover }: Props) {
         onLayout={({ nativeEvent }) => onCover(nativeEvent.layout.height)}
       >
         <View style={styles.line}>
-          <MapCredit />
+          <MapCredit streetsCredit={streetsCredit} />
           <IconButton
             variant="floating"
             icon={LocateFixed}

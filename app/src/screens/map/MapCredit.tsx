@@ -5,23 +5,27 @@ import { useTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useStack } from '../frame/routes.ts';
 
-export function MapCredit() {
+export function MapCredit({ streetsCredit }: { streetsCredit: string | undefined }) {
   const theme = useTheme();
   const stack = useStack();
+  const credits = [streetsCredit, i18n.t('© OpenStreetMap contributors')].filter(Boolean);
   return (
     <Touchable onPress={() => stack.navigate('Credits')} style={styles.target}>
-      <Text
-        variant="caption"
-        allowFontScaling={false}
-        style={[styles.credit, { backgroundColor: theme.map.land }]}
-      >
-        {i18n.t('© OpenStreetMap contributors')}
-      </Text>
+      {credits.map((credit) => (
+        <Text
+          key={credit}
+          variant="caption"
+          allowFontScaling={false}
+          style={[styles.credit, { backgroundColor: theme.map.land }]}
+        >
+          {credit}
+        </Text>
+      ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '75%', justifyContent: 'flex-end' },
+  target: { maxWidth: '75%', alignItems: 'flex-start', justifyContent: 'flex-end' },
   credit: { fontSize: 11, paddingHorizontal: 4, borderRadius: 4 },
 });

@@ -32,6 +32,7 @@ export function MapScreen({ route, openRef }: Props) {
   const { camera, viewport, moveTo, moveToUser, onViewportChange } = useCamera();
 
   const [coveredBottom, setCoveredBottom] = useState(0);
+  const [streetsCredit, setStreetsCredit] = useState<string>();
   const pins = usePins(viewport);
   const savedStreets = useSavedStreets(viewport);
   const lookup = useTable(openRef);
@@ -62,6 +63,7 @@ export function MapScreen({ route, openRef }: Props) {
       <MapControls
         viewport={viewport}
         hidden={open !== null}
+        streetsCredit={streetsCredit}
         onLocate={moveToUser}
         onCover={setCoveredBottom}
       />
@@ -74,6 +76,7 @@ export function MapScreen({ route, openRef }: Props) {
         coveredBottom={coveredBottom}
         flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : undefined}
         onViewportChange={onViewportChange}
+        onCreditChange={setStreetsCredit}
         onMarkerPress={openPin}
         onPress={fix ? undefined : (point) => location.pick({ ...point, label: null })}
         onLongPress={(at) => contribute({ to: 'add', at })}

@@ -12,7 +12,7 @@ import { Marker } from './Marker.tsx';
 import { NoMap } from './NoMap.tsx';
 import { PinMarkers } from './PinMarkers.tsx';
 import { accuracyCircle, mapStyle, NOTHING } from './style.ts';
-import { TileCredit } from './TileCredit.tsx';
+import { creditFor } from './tiles.ts';
 
 export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
   const { tilesUrl, camera, label, markers, user, flag, streets = NOTHING } = props;
@@ -24,6 +24,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
   const [attempt, tryTilesAgain] = useReducer((count: number) => count + 1, 0);
   const style = useMemo(() => mapStyle(palette, attempt), [palette, attempt]);
   const hasStreets = hasTiles || streets.features.length > 0;
+  const credit = canDraw && hasStreets ? creditFor(tilesUrl) : undefined;
   const latest = useEffectEvent(() => ({ ...props, style }));
 
   useEffect(() => {
@@ -46,6 +47,7 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
 
   useEffect(() => map && moveTo(map, camera), [map, camera]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(() => latest().onCreditChange?.(credit), [credit]);
   useEffect(() => (hasTiles ? undefined : network.onReconnect(tryTilesAgain)), [hasTiles]);
 
   // A new style resets what the three effects after it set, so they follow it.
@@ -75,7 +77,6 @@ export function MapLibreView(props: MapViewProps & { tilesUrl: string }) {
           {flag && <FlagMarker map={map} {...flag} />}
         </>
       )}
-      {hasStreets && <TileCredit tilesUrl={tilesUrl} bottom={props.coveredBottom} />}
     </div>
   );
 }

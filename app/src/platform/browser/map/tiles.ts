@@ -45,6 +45,12 @@ async function patternOf(tilesUrl: string): Promise<string> {
   return tileJsonSchema.parse(JSON.parse(new TextDecoder().decode(await bodyOf(reply)))).tiles[0];
 }
 
+/** Every source that fits our style uses the OpenMapTiles schema, whose licence asks for this. */
+export function creditFor(tilesUrl: string): string {
+  const fromOpenFreeMap = new URL(tilesUrl).hostname.endsWith('.openfreemap.org');
+  return fromOpenFreeMap ? 'OpenFreeMap © OpenMapTiles' : '© OpenMapTiles';
+}
+
 /** Judges each round of requests as a whole, so that a few cached tiles cause no flicker. */
 export function watchTiles(map: MapLibre, onChange: (available: boolean) => void): Stop {
   let reported: boolean | undefined;
