@@ -28,6 +28,9 @@ test('check 4: Answer room leads through Sign-in, and then the question appears'
   await authorise(page);
   await expect(page.getByRole('dialog', { name: ROOM_QUESTION })).toContainText('Café Linde');
   await expect(page).toHaveURL('/table/node/1');
+
+  await page.goBack();
+  await expect(page.getByRole('dialog', { name: 'Café Linde' })).toBeVisible();
 });
 
 test('a sign-in that was cut off, and then denied, still ends at the question', async ({

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
@@ -20,15 +21,20 @@ function useResumedSignIn(): void {
   const { account } = useFeatures();
   const stack = useStack();
   const intent = useStore(account.store, ({ resumed }) => resumed);
+  const top = useNavigationState(({ routes }) => routes.at(-1)?.name);
 
   useEffect(() => {
     if (!intent) return;
-    account.tookUpResumed();
-    if (intent.to === 'mine') stack.popTo('Tabs', { screen: 'Mine' });
-    if (intent.to === 'settings') stack.navigate('Settings');
-    if ('ref' in intent) stack.navigate('Table', { ref: intent.ref });
-    stack.navigate('SignIn', { intent });
-  }, [account, stack, intent]);
+    // One screen to a turn, so that each gets its own entry in a browser's history.
+    const turn = setTimeout(() => {
+      if ('ref' in intent && top !== 'Table') return stack.navigate('Table', { ref: intent.ref });
+      if (intent.to === 'settings' && top !== 'Settings') return stack.navigate('Settings');
+      if (intent.to === 'mine') stack.popTo('Tabs', { screen: 'Mine' });
+      account.tookUpResumed();
+      stack.navigate('SignIn', { intent });
+    });
+    return () => clearTimeout(turn);
+  }, [account, stack, intent, top]);
 }
 
 /** Answers are sent out of sight, so whatever needs the user has to speak up. */
