@@ -97,3 +97,12 @@ test("the browser's Back closes one sheet at a time, then returns to the last ta
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'Mine' })).toBeVisible();
 });
+
+test('a table opened from Nearest can be shown on the map', async ({ page, start }) => {
+  await start([table(1, north(9000), 'room', { name: 'Library' })]);
+  await page.goto('/nearest');
+  await button(page, 'Library').click();
+  await button(page, 'Show on the map').click();
+  await expect(page.getByLabel('Library, Dads can reach it')).toBeInViewport();
+  await expect(page.getByRole('dialog', { name: 'Library' })).toBeVisible();
+});

@@ -37,9 +37,11 @@ export function useStack() {
   return useNavigation<NativeStackNavigationProp<Routes>>();
 }
 
-/** Closes whatever is open and moves the Map there. */
-export function useShowOnMap(): (target: MapTarget) => void {
+/** Closes whatever is open and moves the Map there. A table's detail opens over it. */
+export function useShowOnMap(): (target: MapTarget, ref?: TableRef | null) => void {
   const stack = useStack();
-  return ({ lat, lon, bbox }) =>
+  return ({ lat, lon, bbox }, ref) => {
     stack.popTo('Tabs', { screen: 'Map', params: { target: { lat, lon, bbox } } });
+    if (ref) stack.navigate('Table', { ref });
+  };
 }

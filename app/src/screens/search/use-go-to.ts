@@ -1,19 +1,17 @@
 import type { SearchResult } from '@changing-table/core/search/result';
 import { Keyboard } from 'react-native';
 import { useFeatures } from '../frame/features.ts';
-import { useShowOnMap, useStack } from '../frame/routes.ts';
+import { useShowOnMap } from '../frame/routes.ts';
 
 /** Moves the Map there. While the user's own position is unknown, Nearest measures from it too. */
 export function useGoTo(): (result: SearchResult) => void {
   const { location } = useFeatures();
-  const stack = useStack();
   const showOnMap = useShowOnMap();
 
   return (result) => {
     const { lat, lon, name, tableRef } = result;
     Keyboard.dismiss();
     if (!location.store.getState().fix) location.pick({ lat, lon, label: name });
-    showOnMap(result);
-    if (tableRef) stack.navigate('Table', { ref: tableRef });
+    showOnMap(result, tableRef);
   };
 }

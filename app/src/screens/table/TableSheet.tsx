@@ -1,5 +1,7 @@
 import { bearing, distanceM } from '@changing-table/core/geo';
+import { refOf } from '@changing-table/core/osm';
 import { useNavigationState } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { i18n } from '../../features/language/i18n.ts';
@@ -7,9 +9,10 @@ import { kindText, titleOf } from '../../features/language/kinds.ts';
 import { directionText } from '../../features/language/measures.ts';
 import { floorText } from '../../features/language/visit.ts';
 import type { ShownTable } from '../../features/tables/overlay.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { useFeatures } from '../frame/features.ts';
 import { activeTabOf } from '../frame/navigation-state.ts';
-import type { ScreenProps } from '../frame/routes.ts';
+import { useShowOnMap, type ScreenProps } from '../frame/routes.ts';
 import { SheetScreen } from '../frame/SheetScreen.tsx';
 import { useDistanceText } from '../frame/use-distance-text.ts';
 import { useTable } from '../frame/use-table.ts';
@@ -38,6 +41,7 @@ function Detail({ table }: { table: ShownTable }) {
   const origin = useStore(useFeatures().location.store, ({ picked, fix }) => picked ?? fix);
   const overMap = useNavigationState(activeTabOf) === 'Map';
   const distanceText = useDistanceText();
+  const showOnMap = useShowOnMap();
 
   const whereabouts = [
     table.name && kindText(table.kind),
@@ -61,6 +65,14 @@ function Detail({ table }: { table: ShownTable }) {
         <RouteButton table={table} style={styles.route} />
         <View style={styles.lesser}>
           <SaveTableButton table={table} />
+          {!overMap && (
+            <IconButton
+              variant="tinted"
+              icon={MapIcon}
+              label={i18n.t('Show on the map')}
+              onPress={() => showOnMap(table, refOf(table))}
+            />
+          )}
           {table.osmId > 0 && <ShareButton table={table} />}
         </View>
       </View>
