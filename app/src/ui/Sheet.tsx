@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { floating, RADIUS, READABLE_WIDTH, useTheme } from './theme.ts';
@@ -9,6 +9,8 @@ interface Props {
   clear?: boolean;
   /** The most of the window's height that it takes. */
   maxShare?: number;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -16,10 +18,14 @@ interface Props {
 const SLIDE = { duration: 180 };
 
 /** As tall as its content, which scrolls where the window is too short. */
-export function Sheet({ clear, maxShare = 1, onClose, children }: Props) {
+export function Sheet({ clear, maxShare, footer, onClose, children }: Props) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = insets.bottom + 16;
+  // The second keeps a browser from leaving the focused control under the footer.
+  const scroller = { flex: 1, scrollPaddingBottom: footerHeight };
   return (
     <>
       <Pressable
@@ -38,7 +44,8 @@ export function Sheet({ clear, maxShare = 1, onClose, children }: Props) {
         enableOverDrag={false}
         overDragResistanceFactor={0}
         animationConfigs={SLIDE}
-        maxDynamicContentSize={Math.min(height * maxShare, height - insets.top - 16)}
+        topInset={insets.top + 16}
+        maxDynamicContentSize={maxShare && height * maxShare}
         onClose={onClose}
         containerStyle={{ marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2) }}
         style={[styles.sheet, floating(theme)]}
@@ -46,10 +53,19 @@ export function Sheet({ clear, maxShare = 1, onClose, children }: Props) {
         handleComponent={Handle}
       >
         <BottomSheetScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+          style={scroller}
+          contentContainerStyle={[styles.content, { paddingBottom: footerHeight || paddingBottom }]}
         >
           {children}
         </BottomSheetScrollView>
+        {footer ? (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom, backgroundColor: theme.surface }]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </BottomSheet>
     </>
   );
@@ -64,4 +80,5 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: 8, borderRadius: 3 },
   content: { gap: 12, paddingHorizontal: 16, paddingTop: 4 },
+  footer: { position: 'absolute', bottom: 0, width: '100%', gap: 8, padding: 16, paddingTop: 12 },
 });

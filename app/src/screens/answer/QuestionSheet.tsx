@@ -31,14 +31,18 @@ export function QuestionSheet<Value>(props: Props<Value>) {
       eyebrow={[titleOf(about), about.street].filter(Boolean).join(', ')}
       title={title}
       subtitle={subtitle}
+      footer={
+        <>
+          {mayPublish && <Text variant="caption">{publishedText()}</Text>}
+          <SubmitButton
+            label={publishes ? i18n.t('Submit') : i18n.t('Continue')}
+            onSubmit={value === undefined ? undefined : () => onSubmit(value)}
+          />
+        </>
+      }
     >
       <Choice label={title} options={options} value={value} onChange={setValue} />
       {children}
-      {mayPublish && <Text variant="detail">{publishedText()}</Text>}
-      <SubmitButton
-        label={publishes ? i18n.t('Submit') : i18n.t('Continue')}
-        onSubmit={value === undefined ? undefined : () => onSubmit(value)}
-      />
     </SheetScreen>
   );
 }

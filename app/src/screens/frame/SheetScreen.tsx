@@ -8,7 +8,7 @@ import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FocusHolder } from './FocusHolder.tsx';
 
-interface Props extends Pick<ComponentProps<typeof Sheet>, 'clear' | 'maxShare'> {
+interface Props extends Pick<ComponentProps<typeof Sheet>, 'clear' | 'maxShare' | 'footer'> {
   title: string;
   /** A quiet line above the title, for what the sheet is about. */
   eyebrow?: string;
@@ -21,8 +21,8 @@ export function SheetScreen({ title, eyebrow, subtitle, children, ...sheet }: Pr
   const navigation = useNavigation();
   const close = () => navigation.isFocused() && navigation.goBack();
   return (
-    <Sheet {...sheet} onClose={close}>
-      <FocusHolder role="dialog" aria-modal aria-label={title} style={styles.content}>
+    <FocusHolder role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Sheet {...sheet} onClose={close}>
         <View style={styles.header}>
           <View style={styles.words}>
             {eyebrow ? <Text variant="detail">{eyebrow}</Text> : null}
@@ -38,13 +38,12 @@ export function SheetScreen({ title, eyebrow, subtitle, children, ...sheet }: Pr
           </Text>
         ) : null}
         {children}
-      </FocusHolder>
-    </Sheet>
+      </Sheet>
+    </FocusHolder>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   words: { flex: 1, alignSelf: 'center', gap: 4 },
   subtitle: { marginTop: -10 },

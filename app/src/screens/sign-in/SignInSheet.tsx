@@ -34,7 +34,18 @@ export function SignInSheet({ route }: ScreenProps<'SignIn'>) {
   const hasClient = services.config.osmClientId !== null;
   const warning = hasClient ? problem : 'noClient';
   return (
-    <SheetScreen title={i18n.t('Sign in to OpenStreetMap')}>
+    <SheetScreen
+      title={i18n.t('Sign in to OpenStreetMap')}
+      footer={
+        <Button
+          label={signingIn ? i18n.t('Signing in…') : i18n.t('Continue to OpenStreetMap')}
+          busy={signingIn}
+          disabled={!hasClient}
+          onPress={() => void account.signIn(intent)}
+        />
+      }
+    >
+      {warning && <Banner tone="warning" icon={TriangleAlert} text={problemText(warning)} />}
       <Point
         icon={UserRound}
         title={i18n.t('You need an account only once')}
@@ -51,14 +62,6 @@ export function SignInSheet({ route }: ScreenProps<'SignIn'>) {
         icon={LockKeyhole}
         title={i18n.t('Your password stays with OpenStreetMap')}
         detail={i18n.t('You sign in, or create the account, on its own page.')}
-      />
-      {warning && <Banner tone="warning" icon={TriangleAlert} text={problemText(warning)} />}
-      <Button
-        label={signingIn ? i18n.t('Signing in…') : i18n.t('Continue to OpenStreetMap')}
-        busy={signingIn}
-        disabled={!hasClient}
-        onPress={() => void account.signIn(intent)}
-        style={styles.button}
       />
     </SheetScreen>
   );
@@ -92,5 +95,4 @@ function problemText(problem: SignInProblem | 'noClient'): string {
 const styles = StyleSheet.create({
   point: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
   words: { flex: 1, gap: 1 },
-  button: { marginTop: 4 },
 });
