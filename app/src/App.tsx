@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
 import { openFeatures } from './features/open-features.ts';
 import { FeaturesContext } from './screens/frame/features.ts';
 import { useRead } from './screens/frame/use-read.ts';
@@ -11,6 +10,7 @@ import { FailureScreen } from './screens/navigator/FailureScreen.tsx';
 import { Navigator } from './screens/navigator/Navigator.tsx';
 import type { Services } from './services.ts';
 import { useTheme } from './ui/theme.ts';
+import { Toasts } from './ui/toast.tsx';
 
 export function App({ services }: { services: Services }) {
   const theme = useTheme();
@@ -21,7 +21,7 @@ export function App({ services }: { services: Services }) {
         <ErrorBoundary FallbackComponent={FailureScreen}>
           <OpenedApp services={services} />
         </ErrorBoundary>
-        <Toaster position="top-center" visibleToasts={1} />
+        <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

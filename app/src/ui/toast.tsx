@@ -1,5 +1,7 @@
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
+import { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
 import { Text } from './Text.tsx';
 import { floating, RADIUS, READABLE_WIDTH, useTheme } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
@@ -9,7 +11,40 @@ interface Extras {
   action?: { label: string; onPress: () => void };
 }
 
-export function showToast(message: string, extras: Extras = {}): void {
+/** The line that holds Back, Settings and Dad/Mum, which a toast leaves free. */
+const HEADER_HEIGHT = 68;
+/** The library's own animations do not run in a browser. */
+const FADE = { enter: FadeInUp.duration(180), exit: FadeOut.duration(180) };
+
+let receipt: string | number | undefined;
+
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toaster
+      position="top-center"
+      offset={top + HEADER_HEIGHT}
+      animation={FADE}
+      visibleToasts={1}
+    />
+  );
+}
+
+/** A toast that only confirms what the user did, so it need not follow them to another tab. */
+export function showReceipt(message: string, extras?: Extras): void {
+  receipt = show(message, extras);
+}
+
+export function dismissReceipt(): void {
+  if (receipt !== undefined) toast.dismiss(receipt);
+  receipt = undefined;
+}
+
+export function showToast(message: string, extras?: Extras): void {
+  show(message, extras);
+}
+
+function show(message: string, extras: Extras = {}) {
   const id = toast.custom(
     <Toast message={message} {...extras} dismiss={() => toast.dismiss(id)} />,
     {
@@ -18,6 +53,7 @@ export function showToast(message: string, extras: Extras = {}): void {
   );
   // iOS has no live regions.
   AccessibilityInfo.announceForAccessibility([message, extras.detail].filter(Boolean).join(' '));
+  return id;
 }
 
 function Toast({

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { i18n } from '../../../features/language/i18n.ts';
 import { findSaved, type Saveable, type SavedPlace } from '../../../features/places/places.ts';
-import { showToast } from '../../../ui/toast.tsx';
+import { showReceipt } from '../../../ui/toast.tsx';
 import { useFeatures } from '../../frame/features.ts';
 import { reportUnsaved } from '../../frame/report-unsaved.ts';
 
@@ -12,7 +12,7 @@ export function useSaving(place: Saveable) {
 
   function toggle() {
     if (saved) return remove(saved);
-    places.save(place).then(() => showToast(i18n.t('Added to your saved places')), reportUnsaved);
+    places.save(place).catch(reportUnsaved);
   }
   return { isSaved: saved !== undefined, toggle };
 }
@@ -27,7 +27,7 @@ export function useRemovePlace(): (place: SavedPlace) => void {
     places
       .remove(place.id)
       .then(
-        () => showToast(i18n.t('Removed from your saved places'), { action: undo }),
+        () => showReceipt(i18n.t('Removed from your saved places'), { action: undo }),
         reportUnsaved,
       );
   };
