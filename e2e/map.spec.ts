@@ -61,7 +61,7 @@ test('a long press on Accessible, or its own chip, includes limited access', asy
 
   await chip(page, 'Accessible').hover();
   await page.mouse.down();
-  await expect(chip(page, 'Accessible, including limited')).toBeChecked();
+  await expect(chip(page, 'Include limited')).toBeChecked();
   await page.mouse.up();
   await expect(pin(page, 'One step')).toBeVisible();
   await expect(pin(page, 'Stairs')).toHaveCount(0);

@@ -1,18 +1,9 @@
+import { setClock } from './support/clock.ts';
 import { expect, test } from './support/fixtures.ts';
 import { east, geolocationOf, HOME, north, table } from './support/places.ts';
 
 const button = (page, name) => page.getByRole('button', { name });
 const rows = (page) => page.getByRole('main').getByRole('button', { name: /\d k?m/ });
-
-/** The app would correct a false clock by the server's, so that goes too. */
-async function setClock(page, time) {
-  await page.clock.install({ time: new Date(time) });
-  await page.route('**/world/changes/*', async (route) => {
-    const response = await route.fetch();
-    const { 'content-type': contentType } = response.headers();
-    await route.fulfill({ status: response.status(), contentType, body: await response.body() });
-  });
-}
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
@@ -180,4 +171,21 @@ test('Route asks for an app once, sends only the destination, and is then one ta
   await page.goto('/');
   await button(page, 'Route').click();
   await expect.poll(() => openedLinks).toEqual([link, link]);
+});
+
+test("the map's card says why its table is far, and offers a closer grey one", async ({
+  page,
+  start,
+}) => {
+  await start([
+    table(1, north(100), 'wheelchair_toilet', { centralkey: 'eurokey' }),
+    table(2, north(300), null, { name: 'Market' }),
+    table(3, east(9000), 'room', { name: 'Zoo' }),
+  ]);
+  await page.goto('/');
+  await expect(page.getByRole('region', { name: 'Nearest table' })).toContainText(
+    /Zoo · 9.0.km.*Closer green ones are closed or locked/,
+  );
+  await button(page, 'Closer, room not recorded · 300 m').click();
+  await expect(page.getByRole('dialog', { name: 'Market' })).toBeVisible();
 });

@@ -24,7 +24,7 @@ export function FilterChips({ overMap }: { overMap?: boolean }) {
     >
       <Chip
         icon={Accessibility}
-        label={includingLimited ? i18n.t('Accessible, including limited') : i18n.t('Accessible')}
+        label={i18n.t('Accessible')}
         checked={accessible}
         onPress={() => change({ accessible: !accessible, includingLimited: false })}
         onLongPress={() => change({ accessible: true, includingLimited: !includingLimited })}
