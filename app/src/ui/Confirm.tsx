@@ -1,6 +1,7 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button.tsx';
 import { Card } from './Card.tsx';
+import { TapGuard } from './TapGuard.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.ts';
 
@@ -33,6 +34,7 @@ export function Confirm({ title, detail, confirmLabel, cancelLabel, onConfirm, o
           <Button label={confirmLabel} onPress={onConfirm} />
         </Card>
       </ScrollView>
+      <TapGuard shown={title} first={null} />
     </Modal>
   );
 }

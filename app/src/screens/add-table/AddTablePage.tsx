@@ -3,6 +3,7 @@ import { refOf, type TableRef } from '@changing-table/core/osm';
 import { hasTable } from '@changing-table/core/tags/read-table';
 import { useEffect, useState } from 'react';
 import { i18n } from '../../features/language/i18n.ts';
+import { TapGuard } from '../../ui/TapGuard.tsx';
 import { useThanks } from '../answer/use-submit.ts';
 import { useFeatures } from '../frame/features.ts';
 import { LeaveGuard } from '../frame/LeaveGuard.tsx';
@@ -60,6 +61,7 @@ export function AddTablePage({ route }: ScreenProps<'AddTable'>) {
           }}
         />
       )}
+      <TapGuard shown={step.name} />
       <LeaveGuard
         title={i18n.t('Discard this table?')}
         unsaved={Object.values(form).some(Boolean)}

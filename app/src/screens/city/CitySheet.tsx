@@ -4,6 +4,7 @@ import Crop from 'lucide-react-native/icons/crop';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { cityOf, hasRoomFor, MAX_CITIES } from '../../features/cities/city.ts';
 import { i18n } from '../../features/language/i18n.ts';
@@ -12,6 +13,7 @@ import { outageText } from '../../features/language/outages.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { TapGuard } from '../../ui/TapGuard.tsx';
 import { useFeatures } from '../frame/features.ts';
 import { reportUnsaved } from '../frame/report-unsaved.ts';
 import { useShowOnMap, useStack, type ScreenProps } from '../frame/routes.ts';
@@ -87,7 +89,10 @@ export function CitySheet({ route }: ScreenProps<'City'>) {
         <Banner icon={Crop} text={i18n.t('Only the 50 × 50 km around the centre are saved.')} />
       )}
       {status}
-      <Button {...button} />
+      <View>
+        <Button {...button} />
+        <TapGuard shown={button.label} />
+      </View>
     </SheetScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationState,
   type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
@@ -11,6 +12,7 @@ import {
 import type { ElementType } from 'react';
 import { useStore } from 'zustand';
 import { useTheme } from '../../ui/theme.ts';
+import { TapGuard } from '../../ui/TapGuard.tsx';
 import { CreditsPage } from '../about/CreditsPage.tsx';
 import { PrivacyPage } from '../about/PrivacyPage.tsx';
 import { answerPages, answerSheets } from '../answer/routes.ts';
@@ -109,7 +111,17 @@ export function Navigator() {
 function screensOf(components: Record<string, ElementType>) {
   return Object.entries(components).map(([name, Screen]) => (
     <Stack.Screen key={name} name={name}>
-      {({ route }) => <Screen route={route} />}
+      {({ route }) => (
+        <>
+          <Screen route={route} />
+          <RouteTapGuard />
+        </>
+      )}
     </Stack.Screen>
   ));
+}
+
+function RouteTapGuard() {
+  const routes = useNavigationState((stack) => stack.routes);
+  return <TapGuard shown={routes.at(-1)?.key} first={routes[0]?.key} />;
 }
