@@ -26,8 +26,6 @@ export interface SeenRequest {
   body: unknown;
 }
 
-export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
-
 const REQUESTS_KEPT = 10_000;
 
 /** A stand-in OpenStreetMap: every service that the product calls, over one history. */
