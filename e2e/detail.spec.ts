@@ -106,3 +106,12 @@ test('a table opened from Nearest can be shown on the map', async ({ page, start
   await expect(page.getByLabel('Library, Dads can reach it')).toBeInViewport();
   await expect(page.getByRole('dialog', { name: 'Library' })).toBeVisible();
 });
+
+test('a table from Nearest opens even while the database is busy', async ({ page, start }) => {
+  await start([table(1, north(300), 'room', { name: 'Library' })]);
+  await page.goto('/nearest');
+  await expect(button(page, 'Library')).toBeVisible();
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => {}));
+  await button(page, 'Library').click();
+  await expect(page.getByRole('dialog', { name: 'Library' })).toContainText('Dads can reach it');
+});

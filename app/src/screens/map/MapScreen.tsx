@@ -9,7 +9,7 @@ import { useFeatures } from '../frame/features.ts';
 import { useStack, type TabRoutes } from '../frame/routes.ts';
 import { useSetting } from '../frame/use-setting.ts';
 import { useTable } from '../frame/use-table.ts';
-import { SHARE_OVER_MAP } from '../table/TableSheet.tsx';
+import { DETAIL_SHARE } from '../table/TableSheet.tsx';
 import { cameraBelow, cameraFor, DOOR_ZOOM, STREET_ZOOM } from './cameras.ts';
 import { MapControls } from './MapControls.tsx';
 import { markersOf } from './markers.ts';
@@ -46,7 +46,7 @@ export function MapScreen({ route, openRef }: Props) {
   const showOpenAboveSheet = useEffectEvent(() => {
     const hasPin = shownRef && pins.some(({ key }) => key.split(',').includes(shownRef));
     const zoom = viewport && hasPin ? Math.max(viewport.zoom, STREET_ZOOM) : DOOR_ZOOM;
-    if (open) moveTo(cameraBelow(open, (window.height * SHARE_OVER_MAP) / 2.6, zoom));
+    if (open) moveTo(cameraBelow(open, (window.height * DETAIL_SHARE) / 2.6, zoom));
   });
   useEffect(() => showOpenAboveSheet(), [shownRef]);
 

@@ -1,5 +1,5 @@
 import { bearing, distanceM } from '@changing-table/core/geo';
-import { refOf } from '@changing-table/core/osm';
+import { refOf, type TableRef } from '@changing-table/core/osm';
 import { useNavigationState } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import { StyleSheet, View } from 'react-native';
@@ -23,18 +23,26 @@ import { RoomPanel } from './RoomPanel.tsx';
 import { ShareButton } from './ShareButton.tsx';
 import { TablesNotice } from './TablesNotice.tsx';
 
-/** The share of the window that the sheet may take over the map, which shows the pin above it. */
-export const SHARE_OVER_MAP = 0.72;
+/** The share of the window that the sheet may take. Above it lie the pin, and any toast. */
+export const DETAIL_SHARE = 0.72;
 
 export function TableSheet({ route }: ScreenProps<'Table'>) {
   const lookup = useTable(route.params.ref);
-  if (!lookup) return null;
+  const listed = useListed(route.params.ref);
+  if (!lookup) return listed ? <Detail table={listed} /> : null;
   if (lookup.status === 'found') return <Detail table={lookup.table} />;
   return (
     <SheetScreen title={i18n.t('Changing table')}>
       <TablesNotice status={lookup.status} />
     </SheetScreen>
   );
+}
+
+/** What Nearest holds can be shown at once, even while a read waits for the world to be stored. */
+function useListed(ref: TableRef): ShownTable | undefined {
+  const result = useStore(useFeatures().nearest.store, (state) => state.result);
+  const listed = result.status === 'ready' ? [result.lead, result.grey, ...result.next] : [];
+  return listed.find((found) => found && refOf(found.table) === ref)?.table;
 }
 
 function Detail({ table }: { table: ShownTable }) {
@@ -58,7 +66,8 @@ function Detail({ table }: { table: ShownTable }) {
     <SheetScreen
       title={titleOf(table)}
       subtitle={whereabouts.filter(Boolean).join(' · ')}
-      {...(overMap && { clear: true, maxShare: SHARE_OVER_MAP })}
+      clear={overMap}
+      maxShare={DETAIL_SHARE}
     >
       <RoomPanel table={table} />
       <View style={styles.actions}>
