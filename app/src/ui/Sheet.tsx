@@ -15,6 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
+const GAP = 12;
 const SLIDE = { duration: 180 };
 
 /** As tall as its content, which scrolls where the window is too short. */
@@ -54,9 +55,11 @@ export function Sheet({ clear, maxShare, footer, onClose, children }: Props) {
       >
         <BottomSheetScrollView
           style={scroller}
-          contentContainerStyle={[styles.content, { paddingBottom: footerHeight || paddingBottom }]}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
         >
           {children}
+          {/* Not padding, since a browser reports no new size when only that changes. */}
+          {footer ? <View style={{ height: footerHeight, marginTop: -GAP }} /> : null}
         </BottomSheetScrollView>
         {footer ? (
           <View
@@ -79,6 +82,15 @@ function Handle() {
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: 8, borderRadius: 3 },
-  content: { gap: 12, paddingHorizontal: 16, paddingTop: 4 },
-  footer: { position: 'absolute', bottom: 0, width: '100%', gap: 8, padding: 16, paddingTop: 12 },
+  content: { gap: GAP, paddingHorizontal: 16, paddingTop: 4 },
+  footer: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    gap: 8,
+    padding: 16,
+    paddingTop: GAP,
+    // Without a graphics card, Chromium blanks a strip of the map behind a square opaque layer.
+    borderRadius: 2,
+  },
 });
