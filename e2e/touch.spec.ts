@@ -3,6 +3,7 @@ import {
   answersAbout,
   authorise,
   button,
+  choose,
   ROOM_QUESTION,
   signIn,
 } from './support/contributor.ts';
@@ -25,6 +26,16 @@ async function doubleTap(control) {
     tap();
     await new Promise((resolve) => setTimeout(resolve, 150));
     tap();
+  });
+}
+
+/** A toast that outlasts the test can only have gone because it was sent away. */
+async function keepToasts(page) {
+  await page.addInitScript(() => {
+    const wait = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (run, ms, ...rest) => wait(run, ms > 7000 && ms < 9000 ? 1e6 : ms, ...rest),
+    });
   });
 }
 
@@ -63,6 +74,21 @@ test('a double tap cannot confirm the question that it raises', async ({ page, s
   expect(covered).toEqual([true, true]);
 });
 
+test('a question that fits the window has nothing under its button', async ({ page, start }) => {
+  await start([GREY_CAFE]);
+  await page.setViewportSize({ width: 390, height: 800 });
+  await signIn(page);
+  await button(page, /^Café Linde, /).press('Enter');
+  await button(page, 'Answer room').press('Enter');
+
+  await expect(async () => {
+    const last = (await page.getByRole('radio', { name: 'Not here any more' }).boundingBox())!;
+    const footer = (await page.getByText('Published on OpenStreetMap').boundingBox())!;
+    expect(footer.y).toBeGreaterThan(last.y + last.height);
+    expect(footer.y).toBeLessThan(800);
+  }).toPass();
+});
+
 test('on a small phone Submit is in view, and every option can be reached', async ({
   page,
   start,
@@ -84,13 +110,7 @@ test('thanks leave Dad and Mum free, stay behind on their tab and log no warning
   const warnings: string[] = [];
   page.on('console', (message) => message.type() === 'warning' && warnings.push(message.text()));
   await start([GREY_CAFE]);
-  // A toast that outlasts the test can only have gone because it was sent away.
-  await page.addInitScript(() => {
-    const wait = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (run, ms, ...rest) => wait(run, ms > 7000 && ms < 9000 ? 1e6 : ms, ...rest),
-    });
-  });
+  await keepToasts(page);
   await signIn(page);
   await answerRoom(page, 'Café Linde', "Men's restroom");
 
@@ -115,4 +135,22 @@ test('someone who never answers the question about location can tap the map', as
 
   await page.getByLabel('Map of changing tables').tap({ position: { x: 40, y: 250 } });
   await expect(page.getByText('From the point that you picked')).toBeVisible();
+});
+
+test("an answer's Undo lies over neither Close nor the next question", async ({ page, start }) => {
+  await start([GREY_CAFE]);
+  await keepToasts(page);
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Nearest' }).tap();
+  await button(page, /^Room not recorded/).tap();
+  await button(page, 'Answer room').tap();
+  await choose(page, "Men's restroom");
+  await button(page, 'Submit').tap();
+  await expect(page.getByRole('dialog', { name: 'Café Linde' })).toBeVisible();
+
+  await button(page, 'Close').scrollIntoViewIfNeeded();
+  const undo = (await button(page, 'Undo').boundingBox())!;
+  expect((await button(page, 'Close').boundingBox())!.y).toBeGreaterThan(undo.y + undo.height);
+  await button(page, 'Answer wheelchair').tap();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });

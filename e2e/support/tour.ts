@@ -98,6 +98,7 @@ export async function tour(
   await expect(find('dialog', 'Old Market')).toBeVisible();
   await leave('Old Market');
 
+  await press('Show my location');
   await row('Café Linde').press('Enter');
   await stop('detail', text('Open now'));
   await press('Something changed?');
@@ -129,6 +130,11 @@ export async function tour(
   await find('radio', 'Separate changing room').press('Space');
   await press('Save');
   await expect(find('dialog', 'Café')).toBeVisible();
+  await expect(
+    page.getByText(i18n._('Your answer about {place} was not sent', { place: i18n._('Café') }), {
+      exact: true,
+    }),
+  ).toBeVisible();
   await leave('Café');
 
   await open('Search');

@@ -16,8 +16,6 @@ const HEADER_HEIGHT = 68;
 /** The library's own animations do not run in a browser. */
 const FADE = { enter: FadeInUp.duration(180), exit: FadeOut.duration(180) };
 
-let receipt: string | number | undefined;
-
 export function Toasts() {
   const { top } = useSafeAreaInsets();
   return (
@@ -30,21 +28,12 @@ export function Toasts() {
   );
 }
 
-/** A toast that only confirms what the user did, so it need not follow them to another tab. */
-export function showReceipt(message: string, extras?: Extras): void {
-  receipt = show(message, extras);
+/** For when the user moves on to something that a toast would cover. */
+export function dismissToasts(): void {
+  toast.dismiss();
 }
 
-export function dismissReceipt(): void {
-  if (receipt !== undefined) toast.dismiss(receipt);
-  receipt = undefined;
-}
-
-export function showToast(message: string, extras?: Extras): void {
-  show(message, extras);
-}
-
-function show(message: string, extras: Extras = {}) {
+export function showToast(message: string, extras: Extras = {}): void {
   const id = toast.custom(
     <Toast message={message} {...extras} dismiss={() => toast.dismiss(id)} />,
     {
@@ -53,7 +42,6 @@ function show(message: string, extras: Extras = {}) {
   );
   // iOS has no live regions.
   AccessibilityInfo.announceForAccessibility([message, extras.detail].filter(Boolean).join(' '));
-  return id;
 }
 
 function Toast({

@@ -3,7 +3,7 @@ import { answerGoneFromRoom } from '@changing-table/core/questions/gone-from-roo
 import type { Spot, Table } from '@changing-table/core/table';
 import { i18n } from '../../features/language/i18n.ts';
 import { spotText } from '../../features/language/rooms.ts';
-import { showReceipt } from '../../ui/toast.tsx';
+import { showToast } from '../../ui/toast.tsx';
 import { useStack } from '../frame/routes.ts';
 import { QuestionSheet } from './QuestionSheet.tsx';
 import { useSubmit } from './use-submit.ts';
@@ -20,7 +20,7 @@ export function GoneSheet({ table, by }: QuestionProps) {
   function onSubmit(checked: Checked) {
     if (checked === 'all') return submit(answerGone(table.tags));
     if (checked !== 'none') return submit(answerGoneFromRoom(table.tags, checked));
-    showReceipt(i18n.t('Nothing was changed.'));
+    showToast(i18n.t('Nothing was changed.'));
     return stack.goBack();
   }
 

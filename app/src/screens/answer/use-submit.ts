@@ -1,7 +1,7 @@
 import { isDone } from '@changing-table/core/edits/edit';
 import type { Answer, AnyReply } from '../../features/answers/answer.ts';
 import { i18n } from '../../features/language/i18n.ts';
-import { showReceipt } from '../../ui/toast.tsx';
+import { showToast } from '../../ui/toast.tsx';
 import { useFeatures } from '../frame/features.ts';
 import { reportUnsaved } from '../frame/report-unsaved.ts';
 import { useStack } from '../frame/routes.ts';
@@ -14,7 +14,7 @@ export function useSubmit({ table, by }: QuestionProps): (reply: AnyReply) => Pr
   const thank = useThanks();
 
   return async (reply) => {
-    if (isDone(reply.edit, table.tags)) showReceipt(i18n.t('Thank you. That is already recorded.'));
+    if (isDone(reply.edit, table.tags)) showToast(i18n.t('Thank you. That is already recorded.'));
     else thank(await answers.answer(by, table, reply));
 
     if (!stack.isFocused()) return;
@@ -27,8 +27,8 @@ export function useThanks(): (answer: Answer) => void {
   const { answers } = useFeatures();
   return ({ id }) => {
     const undo = () =>
-      void answers.takeBack(id).then(() => showReceipt(i18n.t('Answer undone')), reportUnsaved);
-    showReceipt(i18n.t('Thank you. Your answer is saved.'), {
+      void answers.takeBack(id).then(() => showToast(i18n.t('Answer undone')), reportUnsaved);
+    showToast(i18n.t('Thank you. Your answer is saved.'), {
       action: { label: i18n.t('Undo'), onPress: undo },
     });
   };

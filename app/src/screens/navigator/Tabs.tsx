@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { i18n } from '../../features/language/i18n.ts';
 import { Icon, type Glyph } from '../../ui/Icon.tsx';
 import { useTheme } from '../../ui/theme.ts';
-import { dismissReceipt } from '../../ui/toast.tsx';
+import { dismissToasts } from '../../ui/toast.tsx';
 import { Contributions } from '../answer/Contributions.tsx';
 import { activeTabOf, openTableOf } from '../frame/navigation-state.ts';
 import type { TabRoutes } from '../frame/routes.ts';
@@ -44,7 +44,7 @@ export function Tabs() {
         // A detached map on Android comes back with its old markers under the new ones.
         detachInactiveScreens={false}
         backBehavior="history"
-        screenListeners={{ tabPress: dismissReceipt }}
+        screenListeners={{ tabPress: dismissToasts }}
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: theme.muted,

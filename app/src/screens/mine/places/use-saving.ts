@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { i18n } from '../../../features/language/i18n.ts';
 import { findSaved, type Saveable, type SavedPlace } from '../../../features/places/places.ts';
-import { showReceipt } from '../../../ui/toast.tsx';
+import { showToast } from '../../../ui/toast.tsx';
 import { useFeatures } from '../../frame/features.ts';
 import { reportUnsaved } from '../../frame/report-unsaved.ts';
 
@@ -27,7 +27,7 @@ export function useRemovePlace(): (place: SavedPlace) => void {
     places
       .remove(place.id)
       .then(
-        () => showReceipt(i18n.t('Removed from your saved places'), { action: undo }),
+        () => showToast(i18n.t('Removed from your saved places'), { action: undo }),
         reportUnsaved,
       );
   };
