@@ -28,17 +28,19 @@ export interface Unpacked extends Header {
   slices: Iterable<Table[]>;
 }
 
-/** Reads the header and proves that the body is whole, or throws a `WireError`. */
-export function unpack(text: string): Unpacked {
-  if (text.length > MAX_PACK_LENGTH) throw new WireError('too-large');
-  if (!SIGNATURE.startsWith(text.slice(0, SIGNATURE.length))) throw new WireError('not-a-pack');
-  const version = parseInt(text.slice(SIGNATURE.length, SIGNATURE.length + 10), 10);
+/** Reads the header of a body that is split at each newline, and proves it whole or throws. */
+export function unpack(body: string[]): Unpacked {
+  const length = body.reduce((sum, line) => sum + line.length, body.length - 1);
+  if (length > MAX_PACK_LENGTH) throw new WireError('too-large');
+  const [first = ''] = body;
+  const start = body.length > 1 ? `${first}\n` : first;
+  if (!SIGNATURE.startsWith(start.slice(0, SIGNATURE.length))) throw new WireError('not-a-pack');
+  const version = parseInt(first.slice(SIGNATURE.length, SIGNATURE.length + 10), 10);
   if (version > FORMAT_VERSION) throw new WireError('newer-format');
-  if (!text.endsWith('\n')) throw new WireError('cut-short');
+  if (body.length < 2 || body.at(-1) !== '') throw new WireError('cut-short');
 
-  const headerEnd = text.indexOf('\n');
-  const header = orDamaged(() => headerSchema.parse(JSON.parse(text.slice(0, headerEnd))));
-  const lines = text.split('\n').slice(1, -1);
+  const header = orDamaged(() => headerSchema.parse(JSON.parse(first)));
+  const lines = body.slice(1, -1);
   const expected = Math.ceil(header.count / SLICE_SIZE);
   if (lines.length < expected) throw new WireError('cut-short');
   if (lines.length > expected || version !== FORMAT_VERSION) throw new WireError('damaged');

@@ -13,7 +13,8 @@ function packed(contents: Partial<Contents>) {
   return [...pack({ ...HEADER, tables: [], ...contents })].join('');
 }
 
-const tablesOf = (text: string) => [...unpack(text).slices].flat();
+const unpacked = (text: string) => unpack(text.split('\n'));
+const tablesOf = (text: string) => [...unpacked(text).slices].flat();
 
 function failureOf(text: string) {
   try {
@@ -79,14 +80,14 @@ test.each([
   [2 * SLICE_SIZE + 1, [SLICE_SIZE, SLICE_SIZE, 1]],
 ])('%i tables are unpacked in slices of %j', (count, sizes) => {
   const tables = many(count);
-  const slices = [...unpack(packed({ tables })).slices];
+  const slices = [...unpacked(packed({ tables })).slices];
   expect(slices.map((slice) => slice.length)).toEqual(sizes);
   expect(slices.flat()).toEqual(tables.map(asPacked));
 });
 
 test('changes carry their epoch, as-of time and removals, even with no table', () => {
   const removed = [{ osmType: 'way', osmId: 7 }] as const;
-  const changes = unpack(packed({ kind: 'changes', removed }));
+  const changes = unpacked(packed({ kind: 'changes', removed }));
   expect(changes).toMatchObject({ ...HEADER, kind: 'changes', count: 0, removed });
 });
 
@@ -95,7 +96,7 @@ test('a pack cut anywhere is refused before any table is read', () => {
   const lineEnds = [...whole.matchAll(/\n(?=.)/g)].map(({ index }): [number] => [index + 1]);
   fc.assert(
     fc.property(fc.nat(whole.length - 1), (length) => {
-      expect(() => unpack(whole.slice(0, length))).toThrow('cut short');
+      expect(() => unpacked(whole.slice(0, length))).toThrow('cut short');
     }),
     { examples: [[0], ...lineEnds] },
   );

@@ -55,7 +55,9 @@ export function clientOf(url: string) {
     tables: async (bbox = '-90,-180,90,180', headers = {}) =>
       inOrder(await json(`/tables?bbox=${bbox}`, headers)),
     async pack(path: string, headers = {}) {
-      const { slices, ...header } = unpack(await (await request(path, headers)).text());
+      const { slices, ...header } = unpack(
+        (await (await request(path, headers)).text()).split('\n'),
+      );
       return { ...header, tables: inOrder([...slices].flat()) };
     },
     bytesOnWire: (path: string, encoding: string) =>

@@ -20,7 +20,7 @@ function aReading(revision: number, time: string, rows = [], failure?: Error) {
 }
 
 async function contentsOf(reply) {
-  const { slices, removed, ...header } = unpack(String((await reply).body('identity')));
+  const { slices, removed, ...header } = unpack(String((await reply).body('identity')).split('\n'));
   const ids = (keys) => keys.map(({ osmId }) => osmId);
   return { ...header, tables: ids([...slices].flat()), removed: ids(removed) };
 }

@@ -15,11 +15,11 @@ export async function request<Reply>(
   options: FetchOptions & { maxBytes?: number } = {},
 ): Promise<Reply> {
   try {
-    const { status, bytes } = await exchange(network, url, {
+    const { status, lines } = await exchange(network, url, {
       maxBytes: MAX_REPLY_BYTES,
       ...options,
     });
-    const body = new TextDecoder().decode(bytes);
+    const body = lines.join('\n');
     if (status === 200) return read(body);
     const isSentence = /^\s*[^\s<]/.test(body);
     throw new OsmError(refusalOf(status, body), isSentence ? body : `HTTP ${status}`, status);

@@ -1,5 +1,5 @@
 import type { FetchOptions, Network } from '../../services.ts';
-import { readBody } from './read-body.ts';
+import { readLines } from './read-body.ts';
 import { ServerError } from './server-error.ts';
 
 /** Only silence counts, so a slow download still finishes. */
@@ -18,7 +18,7 @@ export async function exchange(
   network: Pick<Network, 'fetch'>,
   url: string,
   { maxBytes, signal, onProgress, check, ...init }: ExchangeOptions,
-): Promise<{ status: number; bytes: Uint8Array }> {
+): Promise<{ status: number; lines: string[] }> {
   const request = new AbortController();
   const abort = () => request.abort();
   let silence = setTimeout(abort, SILENCE_MS);
@@ -34,7 +34,7 @@ export async function exchange(
     const response = await network.fetch(url, { ...init, signal: request.signal });
     check?.(response);
     heard(0);
-    return { status: response.status, bytes: await readBody(response, maxBytes, heard) };
+    return { status: response.status, lines: await readLines(response, maxBytes, heard) };
   } catch (cause) {
     if (signal?.aborted) throw new Error('The request was cancelled.', { cause });
     if (request.signal.aborted) throw new ServerError('timeout');

@@ -32,19 +32,16 @@ export function createServer({ config, network }: Dependencies) {
     if (status !== 200) throw new ServerError('refused', { status });
   }
 
-  async function getBytes(path: string, { onHeaders, ...options }: RequestOptions) {
+  async function getLines(path: string, { onHeaders, ...options }: RequestOptions) {
     if (pauseLeftMs() > 0) throw new ServerError('busy');
     const check = (response: Response) => {
       checkStatus(response);
       onHeaders?.(response.headers);
     };
-    return (await exchange(network, config.serverUrl + path, { ...options, check })).bytes;
-  }
-
-  async function getText(path: string, options: RequestOptions): Promise<string> {
-    const text = new TextDecoder().decode(await getBytes(path, options));
-    if (/^\s*</.test(text)) throw new ServerError('intercepted');
-    return text;
+    const { lines } = await exchange(network, config.serverUrl + path, { ...options, check });
+    const firstLine = lines.find((line) => line.trim());
+    if (firstLine?.trim().startsWith('<')) throw new ServerError('intercepted');
+    return lines;
   }
 
   /** What `read` throws becomes the cause of an `unreadable` failure. */
@@ -53,7 +50,7 @@ export function createServer({ config, network }: Dependencies) {
     read: (json: unknown) => Reply,
     options: RequestOptions,
   ): Promise<Reply> {
-    const text = await getText(path, options);
+    const text = (await getLines(path, options)).join('\n');
     try {
       return read(JSON.parse(text));
     } catch (cause) {
@@ -61,5 +58,5 @@ export function createServer({ config, network }: Dependencies) {
     }
   }
 
-  return { getBytes, getText, getJson, pauseLeftMs };
+  return { getLines, getJson, pauseLeftMs };
 }

@@ -18,7 +18,7 @@ export function fetchArea(server: Server, area: string, signal: AbortSignal): Pr
 /** Naming a new epoch keeps caches from handing back the world of the old one. */
 export async function fetchWorld(server: Server, epoch?: string, signal?: AbortSignal) {
   const path = epoch ? `/world?epoch=${encodeURIComponent(epoch)}` : '/world';
-  const world = unpack(await server.getText(path, { maxBytes: MAX_PACK_LENGTH, signal }));
+  const world = unpack(await server.getLines(path, { maxBytes: MAX_PACK_LENGTH, signal }));
   if (world.kind !== 'world') throw new WireError('damaged');
   return world;
 }
@@ -26,7 +26,7 @@ export async function fetchWorld(server: Server, epoch?: string, signal?: AbortS
 /** The day comes from the server's own time, so it is the same for everybody. */
 export async function fetchChanges(server: Server, asOf: string, signal?: AbortSignal) {
   let aheadMs = 0;
-  const text = await server.getText(`/world/changes/${asOf.slice(0, 10)}`, {
+  const lines = await server.getLines(`/world/changes/${asOf.slice(0, 10)}`, {
     maxBytes: MAX_PACK_LENGTH,
     signal,
     onHeaders(headers) {
@@ -35,5 +35,5 @@ export async function fetchChanges(server: Server, asOf: string, signal?: AbortS
       aheadMs = sinceSentMs - Math.min(Math.max(0, sinceSentMs), Number(headers.get('age')) * 1000);
     },
   });
-  return { ...unpack(text), clockErrorMs: Math.abs(aheadMs) > CLOCK_TOLERANCE_MS ? aheadMs : 0 };
+  return { ...unpack(lines), clockErrorMs: Math.abs(aheadMs) > CLOCK_TOLERANCE_MS ? aheadMs : 0 };
 }

@@ -1,6 +1,6 @@
 import { addProtocol, AJAXError, type Map as MapLibre } from 'maplibre-gl';
 import { z } from 'zod';
-import { readBody } from '../../../features/server/read-body.ts';
+import { readBytes } from '../../../features/server/read-body.ts';
 import type { Stop } from '../../../services.ts';
 import { network } from '../network.ts';
 
@@ -12,7 +12,7 @@ const MAX_BYTES = 16_000_000;
 
 const tileJsonSchema = z.object({ tiles: z.tuple([z.string()], z.string()) });
 
-const bodyOf = (reply: Response) => readBody(reply, MAX_BYTES, () => {});
+const bodyOf = (reply: Response) => readBytes(reply, MAX_BYTES);
 
 /**
  * Answers the style's `tiles://` addresses. MapLibre by itself asks for a TileJSON only once, so a map
