@@ -1,6 +1,6 @@
 import { loadSample } from '@changing-table/dev/sample/load-sample';
 import type { Page } from '@playwright/test';
-import { LIGHT } from '../app/src/ui/palette.ts';
+import { LIGHT } from './support/from-app.ts';
 import { authorise, button, choose, closeSheet } from './support/contributor.ts';
 import { expect, test } from './support/fixtures.ts';
 import { goOffline } from './support/offline.ts';

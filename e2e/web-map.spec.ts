@@ -1,5 +1,5 @@
 import { loadSample } from '@changing-table/dev/sample/load-sample';
-import { DARK, LIGHT } from '../app/src/ui/palette.ts';
+import { DARK, LIGHT } from './support/from-app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { pixelsOf } from './support/pixels.ts';
 import { east, geolocationOf, north, table } from './support/places.ts';

@@ -1,6 +1,6 @@
 import { loadSample } from '@changing-table/dev/sample/load-sample';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { activateLanguage, i18n } from '../../app/src/features/language/i18n.ts';
+import { activateLanguage, i18n } from './from-app.ts';
 import type { Language } from '../../app/src/features/language/languages.ts';
 import { east, north, place, table } from './places.ts';
 import type { startProduct } from './product.ts';
