@@ -25,6 +25,7 @@ test('a saved place outlasts a reload, names its nearest reachable table, and sh
   await button(page, /^Munich, Bavaria, Germany.*Nearest reachable table 150 m/).click();
   await button(page, 'Show on the map').click();
   await expect(button(page, /^Ratskeller, Dads can/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Munich, Bavaria, Germany' })).toBeInViewport();
 
   await page.getByRole('radio', { name: 'Mum' }).click();
   await tab(page, 'Mine').click();

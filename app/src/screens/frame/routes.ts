@@ -4,7 +4,8 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Destination } from '../../features/route/nav-apps.ts';
 
-export type MapTarget = Point & { bbox?: Box };
+/** With `flaggedAs`, the spot gets a flag of that name. */
+export type MapTarget = Point & { bbox?: Box; flaggedAs?: string };
 
 export type TabRoutes = {
   Map: { target: MapTarget } | undefined;
@@ -40,8 +41,8 @@ export function useStack() {
 /** Closes whatever is open and moves the Map there. A table's detail opens over it. */
 export function useShowOnMap(): (target: MapTarget, ref?: TableRef | null) => void {
   const stack = useStack();
-  return ({ lat, lon, bbox }, ref) => {
-    stack.popTo('Tabs', { screen: 'Map', params: { target: { lat, lon, bbox } } });
+  return ({ lat, lon, bbox, flaggedAs }, ref) => {
+    stack.popTo('Tabs', { screen: 'Map', params: { target: { lat, lon, bbox, flaggedAs } } });
     if (ref) stack.navigate('Table', { ref });
   };
 }

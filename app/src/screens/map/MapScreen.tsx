@@ -39,6 +39,7 @@ export function MapScreen({ route, openRef }: Props) {
   const open = openRef && lookup?.status === 'found' ? lookup.table : null;
 
   const target = route.params?.target;
+  const targetFlag = target?.flaggedAs ? { ...target, label: target.flaggedAs } : undefined;
   const showTarget = useEffectEvent(() => target && moveTo(cameraFor(target, window)));
   useEffect(() => showTarget(), [target]);
 
@@ -74,7 +75,7 @@ export function MapScreen({ route, openRef }: Props) {
         {...savedStreets}
         user={fix}
         coveredBottom={coveredBottom}
-        flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : undefined}
+        flag={picked ? { ...picked, label: i18n.t('The point that you picked') } : targetFlag}
         onViewportChange={onViewportChange}
         onCreditChange={setStreetsCredit}
         onMarkerPress={openPin}

@@ -9,9 +9,10 @@ export function useGoTo(): (result: SearchResult) => void {
   const showOnMap = useShowOnMap();
 
   return (result) => {
-    const { lat, lon, name, tableRef } = result;
+    const { lat, lon, name, kind, tableRef } = result;
     Keyboard.dismiss();
     if (!location.store.getState().fix) location.pick({ lat, lon, label: name });
-    showOnMap(result, tableRef);
+    const needsFlag = !tableRef && kind !== 'town' && kind !== 'region';
+    showOnMap({ ...result, flaggedAs: needsFlag ? name : undefined }, tableRef);
   };
 }
