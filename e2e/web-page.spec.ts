@@ -34,9 +34,9 @@ test('a sign-in reply leaves the address bar, and is in no later request', async
   page.on('request', (request) => sent.push(request.url() + JSON.stringify(request.headers())));
 
   await page.goto('/signed-in?code=the-code&state=unknown');
-  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('That sign-in has run out.');
 
-  await expect(page).toHaveURL('/');
+  await expect(page).toHaveURL('/mine');
   expect(sent.filter((request) => request.includes('the-code'))).toHaveLength(1);
 });
 
